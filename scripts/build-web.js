@@ -1,0 +1,5 @@
+import { install } from "./setUp.js";
+import { buildWeb } from "./webBuild.js";
+
+install();
+buildWeb();

@@ -1,0 +1,69 @@
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("..", import.meta.url));
+
+export function stop(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+export function run(command, args, { env, ...options } = {}) {
+  const { status, error } = spawnSync(command, args, {
+    cwd: ROOT,
+    stdio: "inherit",
+    env: { ...process.env, ...env },
+    ...options,
+  });
+  if (error) stop(`Could not run ${command}: ${error.message}`);
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+// Windows has npm only as a batch file, which needs a shell.
+export const npm = (args, options) =>
+  run("npm", args, { shell: process.platform === "win32", ...options });
+
+export const EXPO_CLI = join(ROOT, "node_modules/expo/bin/cli");
+export const EXPO_SETTINGS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+export const expo = (args, { env, ...options } = {}) =>
+  run(process.execPath, [EXPO_CLI, ...args], {
+    env: { ...EXPO_SETTINGS, ...env },
+    ...options,
+  });
+
+export function requireNode() {
+  const [major, minor] = process.versions.node.split(".").map(Number);
+  if (major < 20 || (major === 20 && minor < 19))
+    stop(
+      `This needs Node.js 20.19 or later, and this is ${process.versions.node}.`,
+    );
+}
+
+// Runs `work` unless it has already run for these files and settings.
+export function whenStale({ stamp, files, settings = "" }, work) {
+  const hash = createHash("sha256").update(settings);
+  for (const file of files)
+    hash.update(file).update(readFileSync(join(ROOT, file)));
+  const state = hash.digest("hex");
+  const stampFile = join(ROOT, stamp);
+  if (existsSync(stampFile) && readFileSync(stampFile, "utf8") === state)
+    return;
+  work();
+  writeFileSync(stampFile, state);
+}
+
+export function install() {
+  requireNode();
+  whenStale(
+    {
+      stamp: "node_modules/.installed",
+      files: ["package-lock.json"],
+      settings: process.versions.modules,
+    },
+    () => npm(["ci", "--include=dev"]),
+  );
+}

@@ -1,0 +1,2 @@
+import "./build-web.js";
+import "./stand-in.js";

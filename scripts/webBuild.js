@@ -1,0 +1,35 @@
+import { readdirSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { expo, ROOT, whenStale } from "./setUp.js";
+
+const filesUnder = (folder) =>
+  readdirSync(join(ROOT, folder), { recursive: true })
+    .map((name) => join(folder, name))
+    .filter(
+      (file) =>
+        !file.endsWith(".test.js") && statSync(join(ROOT, file)).isFile(),
+    )
+    .sort();
+
+const TOP_LEVEL = [
+  "index.js",
+  "App.js",
+  "app.config.js",
+  "babel.config.cjs",
+  "metro.config.cjs",
+  "package-lock.json",
+];
+
+// This build is the one that the stand-in serves, so it always uses its own origin's API.
+export function buildWeb() {
+  whenStale(
+    {
+      stamp: "dist/web/.built",
+      files: [...TOP_LEVEL, ...filesUnder("src"), ...filesUnder("public")],
+    },
+    () =>
+      expo(["export", "--platform", "web", "--output-dir", "dist/web"], {
+        env: { EXPO_PUBLIC_API_URL: "", EXPO_NO_DOTENV: "1" },
+      }),
+  );
+}

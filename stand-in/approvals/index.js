@@ -1,0 +1,4 @@
+export default {
+  name: "approvals",
+  dashboard: () => ({ approvals: { items: [], total: 0 } }),
+};

@@ -1,0 +1,7 @@
+export default {
+  name: "schedule",
+  dashboard: () => ({
+    events: { items: [], total: 0 },
+    shifts: { items: [], total: 0 },
+  }),
+};
