@@ -1,0 +1,12 @@
+import { readDashboard } from "../../api/dashboard.js";
+import { listPeople } from "../../api/people.js";
+
+export const dashboardQuery = ({ request }) => ({
+  queryKey: ["dashboard"],
+  queryFn: () => readDashboard(request),
+});
+
+export const peopleQuery = ({ request }) => ({
+  queryKey: ["user", "people"],
+  queryFn: () => listPeople(request),
+});
