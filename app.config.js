@@ -1,0 +1,97 @@
+import { readFileSync } from "node:fs";
+
+const { version } = JSON.parse(readFileSync("package.json", "utf8"));
+const APP_ID = process.env.APP_ID ?? "example.businesscloud.client";
+const IMAGES = "./src/assets/images";
+const FONTS = "@expo-google-fonts/biz-udpgothic";
+
+const PERMISSION_TEXTS = {
+  ja: {
+    NSCameraUsageDescription:
+      "チャットや申請、ファイルに添付する写真を撮るためにカメラを使用します。",
+    NSPhotoLibraryUsageDescription:
+      "チャットや申請、ファイルに添付する写真を選ぶために使用します。",
+  },
+  en: {
+    NSCameraUsageDescription:
+      "The camera takes photos for chat, applications and files.",
+    NSPhotoLibraryUsageDescription:
+      "Photos that you choose are attached to chat, applications and files.",
+  },
+};
+
+const NEEDLESS_PERMISSIONS = [
+  "READ_EXTERNAL_STORAGE",
+  "WRITE_EXTERNAL_STORAGE",
+  "DOWNLOAD_WITHOUT_NOTIFICATION",
+  "ACCESS_WIFI_STATE",
+  "RECORD_AUDIO",
+  "SYSTEM_ALERT_WINDOW",
+];
+
+export default {
+  name: "Business Cloud",
+  slug: "business-cloud-client",
+  version,
+  scheme: "businesscloud",
+  userInterfaceStyle: "automatic",
+  icon: `${IMAGES}/icon.png`,
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [
+      language,
+      { ios },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: "ja" },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${IMAGES}/glyph.png`,
+      monochromeImage: `${IMAGES}/glyph.png`,
+      backgroundColor: "#F16733",
+    },
+    blockedPermissions: NEEDLESS_PERMISSIONS.map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { favicon: `${IMAGES}/mark.png`, output: "single" },
+  plugins: [
+    [
+      "expo-font",
+      {
+        fonts: [
+          `${FONTS}/400Regular/BIZUDPGothic_400Regular.ttf`,
+          `${FONTS}/700Bold/BIZUDPGothic_700Bold.ttf`,
+        ].map((file) => `./node_modules/${file}`),
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: `${IMAGES}/mark.png`,
+        imageWidth: 96,
+        backgroundColor: "#FFFFFF",
+        dark: { backgroundColor: "#1A1F29" },
+      },
+    ],
+    [
+      "expo-secure-store",
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    ["expo-localization", { supportedLocales: ["ja", "en"] }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: PERMISSION_TEXTS.ja.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.ja.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    "@react-native-community/datetimepicker",
+  ],
+};

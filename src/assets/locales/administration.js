@@ -1,0 +1,3 @@
+export const en = { title: "Administration" };
+
+export const ja = { title: "管理" };

@@ -1,0 +1,3 @@
+export const en = { title: "Approvals" };
+
+export const ja = { title: "申請・承認" };

@@ -1,0 +1,3 @@
+export const en = { title: "Chat" };
+
+export const ja = { title: "チャット" };

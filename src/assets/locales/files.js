@@ -1,0 +1,3 @@
+export const en = { title: "Files" };
+
+export const ja = { title: "ファイル" };

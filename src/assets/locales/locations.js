@@ -1,0 +1,148 @@
+export const en = {
+  tagline: "All your workplaces, in one app",
+  code: "Location code",
+  codeHint: "Your administrator gives you this code.",
+  codeExample: "e.g. sakura-01",
+  continue: "Continue",
+  tryDemo: "Try the demo",
+  saved: "Saved locations",
+  title: "Locations",
+  switch: "Switch location",
+  othersWaiting: "Something is waiting at another location",
+  add: "Add location",
+  change: "Change location",
+  current: "Open now",
+  signedIn: "Signed in",
+  signedOut: "Signed out",
+  expired: "Session expired",
+  countsUnknown: "Counts unavailable",
+  nothingWaiting: "Nothing waiting",
+  approvalsCount: "%{count} to approve",
+  messagesCount: "%{count} unread",
+  switched: "Switched to %{name}",
+  removeNamed: "Remove %{name}",
+  remove: {
+    title: "Remove %{name}?",
+    message: "This signs you out and removes its data from this device.",
+    action: "Remove",
+  },
+  signOut: "Sign out",
+  signOutOf: {
+    title: "Sign out of %{name}?",
+    message:
+      "Its data is removed from this device. Your other locations stay signed in.",
+  },
+  unsentWork: {
+    one: "1 message, change or draft has not been sent. It will be discarded.",
+    other:
+      "%{count} messages, changes or drafts have not been sent. They will be discarded.",
+  },
+  someoneElse: {
+    title: "Discard the previous user's unsent work?",
+    action: "Discard and sign in",
+  },
+  newLink: {
+    title: "Add the location “%{code}”?",
+    message: "This link leads to a location that is not saved on this device.",
+    action: "Add",
+  },
+  email: "Email",
+  password: "Password",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  fullWidthPassword: "This password contains full-width characters.",
+  signIn: "Sign in",
+  lostPassword: "Forgot your password? Ask your location's administrator.",
+  linkWaits: "Sign in to open the link.",
+  demo: {
+    banner: "Shared demo, reset nightly. Do not enter personal data.",
+    leave: "Leave demo",
+    reset: "The demo has been reset.",
+  },
+  errors: {
+    code_format: "A location code is 3 to 20 letters, digits or hyphens.",
+    not_found: "Location not found",
+    network: "Could not connect. Check your connection and try again.",
+    email_format: "Enter an email address, such as name@example.jp.",
+    invalid_credentials: "The email or password is incorrect.",
+    account_inactive:
+      "This account is inactive. Please contact your administrator.",
+    not_member: "This account is not a member of this location.",
+    session_expired: "Your session has expired. Please sign in again.",
+  },
+};
+
+export const ja = {
+  tagline: "すべての職場を、ひとつのアプリで",
+  code: "事業所コード",
+  codeHint: "コードは事業所の管理者にご確認ください。",
+  codeExample: "例: sakura-01",
+  continue: "次へ",
+  tryDemo: "デモを試す",
+  saved: "保存した事業所",
+  title: "事業所",
+  switch: "事業所の切り替え",
+  othersWaiting: "他の事業所に未対応の項目があります",
+  add: "事業所を追加",
+  change: "事業所を変更",
+  current: "表示中",
+  signedIn: "ログイン中",
+  signedOut: "未ログイン",
+  expired: "ログイン期限切れ",
+  countsUnknown: "件数を取得できません",
+  nothingWaiting: "未対応なし",
+  approvalsCount: "承認待ち %{count}件",
+  messagesCount: "未読 %{count}件",
+  switched: "%{name}に切り替えました",
+  removeNamed: "%{name}を削除",
+  remove: {
+    title: "%{name}を削除しますか？",
+    message: "ログアウトして、この事業所のデータを端末から削除します。",
+    action: "削除",
+  },
+  signOut: "ログアウト",
+  signOutOf: {
+    title: "%{name}からログアウトしますか？",
+    message:
+      "この事業所のデータを端末から削除します。他の事業所はログインしたままです。",
+  },
+  unsentWork: "未送信の内容が%{count}件あります。続けると破棄されます。",
+  someoneElse: {
+    title: "前のユーザーの未送信の内容を破棄しますか？",
+    action: "破棄してログイン",
+  },
+  newLink: {
+    title: "事業所「%{code}」を追加しますか？",
+    message: "この端末に保存されていない事業所へのリンクです。",
+    action: "追加",
+  },
+  email: "メールアドレス",
+  password: "パスワード",
+  showPassword: "パスワードを表示",
+  hidePassword: "パスワードを隠す",
+  fullWidthPassword: "パスワードに全角文字が含まれています。",
+  signIn: "ログイン",
+  lostPassword:
+    "パスワードをお忘れの場合は、\n事業所の管理者にお問い合わせください。",
+  linkWaits: "ログインするとリンク先を開きます。",
+  demo: {
+    banner:
+      "共有のデモ環境です。データは毎晩リセットされます。個人情報は入力しないでください。",
+    leave: "デモを終了",
+    reset: "デモ環境がリセットされました。",
+  },
+  errors: {
+    code_format:
+      "事業所コードは半角英数字とハイフンの3〜20文字で入力してください。",
+    not_found: "事業所が見つかりません。コードをご確認ください。",
+    network:
+      "接続できませんでした。通信状況を確認して、もう一度お試しください。",
+    email_format: "メールアドレスを name@example.jp の形式で入力してください。",
+    invalid_credentials: "メールアドレスまたはパスワードが正しくありません。",
+    account_inactive:
+      "このアカウントは無効になっています。管理者にお問い合わせください。",
+    not_member: "このアカウントはこの事業所に登録されていません。",
+    session_expired:
+      "ログインの有効期限が切れました。もう一度ログインしてください。",
+  },
+};

@@ -1,0 +1,3 @@
+export const en = { title: "Notifications" };
+
+export const ja = { title: "通知" };

@@ -1,0 +1,3 @@
+export const en = { title: "Packages" };
+
+export const ja = { title: "業種別パッケージ" };

@@ -1,0 +1,3 @@
+export const en = { title: "Settings" };
+
+export const ja = { title: "設定" };

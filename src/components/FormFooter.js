@@ -1,0 +1,20 @@
+import { useT } from "../assets/locales";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+
+// Takes what useRecordForm returns.
+export function FormFooter({ form, module }) {
+  const t = useT();
+  const problem =
+    form.failure ?? (Object.keys(form.errors).length > 0 && "invalid");
+  return (
+    <>
+      <Notice text={problem && t.error(problem, { module })} />
+      <Button
+        title={t("common.save")}
+        busy={form.saving}
+        onPress={form.submit}
+      />
+    </>
+  );
+}

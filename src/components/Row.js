@@ -1,0 +1,100 @@
+import { Pressable, View } from "react-native";
+import { size, space, themed } from "../assets/theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+// `before` and `after` hold controls of their own, outside the row's button.
+export function Row({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  before,
+  after,
+  children,
+  chevron,
+  selected,
+  color,
+  bold,
+  lines = 2,
+  label,
+  role = "button",
+  onPress,
+  ...props
+}) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.words}>
+        <Text type="row" color={color} bold={bold} numberOfLines={lines}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text type="meta" color="secondary" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {chevron && (
+        <Icon name="chevron-forward" size={18} color="strongBorder" />
+      )}
+    </>
+  );
+  const main = [
+    styles.main,
+    before && styles.afterControl,
+    after && styles.beforeControl,
+  ];
+  return (
+    <View style={[styles.row, selected && styles.selected]}>
+      {before}
+      {onPress ? (
+        <Pressable
+          {...props}
+          role={role}
+          aria-label={label}
+          onPress={onPress}
+          style={({ pressed }) => [main, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={main}>{content}</View>
+      )}
+      {after}
+    </View>
+  );
+}
+
+export function Wrap({ style, ...props }) {
+  const styles = useStyles();
+  return <View {...props} style={[styles.wrap, style]} />;
+}
+
+const useStyles = themed((palette) => ({
+  row: { flexDirection: "row", alignItems: "center" },
+  selected: { backgroundColor: palette.tones.soft.fill },
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.medium,
+    minHeight: size.control + space.tiny,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 10,
+  },
+  afterControl: { paddingLeft: space.tiny },
+  beforeControl: { paddingRight: space.tiny },
+  pressed: { backgroundColor: palette.pressed },
+  words: { flex: 1, gap: 2 },
+  wrap: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.small,
+    rowGap: space.tiny,
+  },
+}));

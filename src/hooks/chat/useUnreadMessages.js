@@ -1,0 +1,3 @@
+import { useDashboard } from "../home/useDashboard";
+
+export const useUnreadMessages = () => useDashboard().data?.unreadMessages;

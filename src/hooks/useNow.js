@@ -1,0 +1,29 @@
+import { useCallback, useSyncExternalStore } from "react";
+import { japanDate, MINUTE } from "../helpers/japanTime";
+import { useWorkspace } from "./useConnection";
+
+function useClock(read) {
+  const { clock, foreground } = useWorkspace().device;
+  const subscribe = useCallback(
+    (notify) => {
+      let timer;
+      const tick = () => {
+        clock.clearTimeout(timer);
+        timer = clock.setTimeout(tick, MINUTE - (clock.now() % MINUTE));
+        notify();
+      };
+      tick();
+      const unsubscribe = foreground.subscribe(tick);
+      return () => {
+        clock.clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [clock, foreground],
+  );
+  return useSyncExternalStore(subscribe, () => read(clock.now()));
+}
+
+export const useMinute = () => useClock((now) => now - (now % MINUTE));
+
+export const useToday = () => useClock(japanDate);

@@ -1,0 +1,3 @@
+export function startCrashReports() {}
+export function reportScreen() {}
+export function reportError() {}

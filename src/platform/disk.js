@@ -1,0 +1,1 @@
+export { default as disk } from "@react-native-async-storage/async-storage";

@@ -1,0 +1,5 @@
+export { Fragment as KeyboardProvider } from "react";
+export {
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardAvoidingView,
+} from "react-native";

@@ -1,0 +1,107 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useT } from "../../assets/locales";
+import { Card } from "../../components/Card";
+import { Chip } from "../../components/Chip";
+import { ChoiceField, Field } from "../../components/Field";
+import { FormFooter } from "../../components/FormFooter";
+import { PeopleSheet } from "../../components/PeopleSheet";
+import { Wrap } from "../../components/Row";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Segments } from "../../components/Segments";
+import { TextField } from "../../components/TextField";
+import { Avatar } from "../../components/Tile";
+import { TimeField } from "../../components/TimeField";
+import { addDays } from "../../helpers/japanTime";
+import { useTaskForm } from "../../hooks/tasks/useTasks";
+import { useToast } from "../../hooks/useFeedback";
+import { useToday } from "../../hooks/useNow";
+import { usePeople } from "../../hooks/usePeople";
+import { TITLE_LIMIT } from "../../rules/fields";
+import { DESCRIPTION_LIMIT, TASK_PRIORITIES } from "../../rules/tasks";
+
+export function TaskFormScreen({ navigation }) {
+  const t = useT();
+  const toast = useToast();
+  const today = useToday();
+  const people = usePeople();
+  const [choosing, setChoosing] = useState(false);
+  const form = useTaskForm(() => {
+    navigation.goBack();
+    toast(t("tasks.created"));
+  });
+  const assignee = people.find(form.values.assigneeId);
+  const quickDates = [
+    [t("common.today"), today],
+    [t("common.tomorrow"), addDays(today, 1)],
+    [t("tasks.noDueDate"), null],
+  ];
+
+  return (
+    <Screen title={t("tasks.new")} footer={<FormFooter form={form} />}>
+      <ScrollBody>
+        <Card padded>
+          <TextField
+            required
+            autoFocus
+            label={t("tasks.fields.title")}
+            limit={TITLE_LIMIT}
+            {...form.text("title")}
+          />
+          <View>
+            <TimeField
+              mode="date"
+              label={t("tasks.fields.dueDate")}
+              {...form.choice("dueDate")}
+            />
+            <Wrap>
+              {quickDates.map(([title, dueDate]) => (
+                <Chip
+                  key={title}
+                  title={title}
+                  chosen={form.values.dueDate === dueDate}
+                  onPress={() => form.set({ dueDate })}
+                />
+              ))}
+            </Wrap>
+          </View>
+          <ChoiceField
+            label={t("tasks.fields.assignee")}
+            text={assignee.displayName}
+            leading={<Avatar person={assignee} size={32} />}
+            error={form.errors.assigneeId}
+            onPress={() => setChoosing(true)}
+          />
+          <Field label={t("tasks.fields.priority")}>
+            <Segments
+              role="radio"
+              label={t("tasks.fields.priority")}
+              {...form.choice("priority")}
+              options={TASK_PRIORITIES.map((value) => ({
+                value,
+                title: t(`tasks.priorities.${value}`),
+              }))}
+            />
+          </Field>
+          <TextField
+            multiline
+            label={t("tasks.fields.description")}
+            limit={DESCRIPTION_LIMIT}
+            {...form.text("description")}
+          />
+        </Card>
+      </ScrollBody>
+      <PeopleSheet
+        visible={choosing}
+        title={t("tasks.fields.assignee")}
+        people={people}
+        chosenIds={[assignee.id]}
+        onClose={() => setChoosing(false)}
+        onChoose={([assigneeId]) => {
+          form.set({ assigneeId });
+          setChoosing(false);
+        }}
+      />
+    </Screen>
+  );
+}
