@@ -1,0 +1,117 @@
+import * as v from "valibot";
+import {
+  composeName,
+  extensionOf,
+  NAME_BYTES,
+  safeName,
+} from "../helpers/fileNames.js";
+import { countBytes } from "../helpers/typedInput.js";
+import { id, instant } from "./fields.js";
+import { isAdmin } from "./people.js";
+
+export const FILE_LIMIT = 50 * 1024 * 1024;
+export const PHOTO_EDGE = 2560;
+export const FILE_PURPOSES = ["drive", "chat", "application"];
+export const FILE_SORTS = ["name", "newest", "largest"];
+export const UNKNOWN_MIME = "application/octet-stream";
+
+const withinLimit = v.check(
+  (name) => countBytes(name) <= NAME_BYTES,
+  "name_too_long",
+);
+
+// A typed name is refused when it is unsafe; a picked file's is mended, since nobody can retype it.
+export const typedName = v.pipe(
+  v.string("required"),
+  v.transform(composeName),
+  v.nonEmpty("required"),
+  v.check((name) => name === safeName(name), "invalid_name"),
+  withinLimit,
+);
+
+export const pickedName = v.pipe(
+  v.string("required"),
+  v.transform(safeName),
+  v.nonEmpty("required"),
+  withinLimit,
+);
+
+export const newUpload = v.object({
+  name: pickedName,
+  folderId: v.nullish(id, null),
+  purpose: v.optional(v.picklist(FILE_PURPOSES), "drive"),
+});
+
+export const fileChanges = v.partial(
+  v.object({ name: typedName, folderId: v.nullable(id) }),
+);
+
+export const folderChanges = v.object({ name: typedName });
+
+export const newFolder = v.object({
+  name: typedName,
+  parentId: v.nullish(id, null),
+});
+
+export const fileRecord = v.looseObject({
+  id,
+  folderId: v.nullish(id, null),
+  name: v.string(),
+  mime: v.string(),
+  sizeBytes: v.number(),
+  ownerId: id,
+  purpose: v.optional(v.string(), "drive"),
+  createdAt: instant,
+});
+
+export const folderRecord = v.looseObject({
+  id,
+  name: v.string(),
+  parentId: v.nullish(id, null),
+  createdBy: v.nullish(id),
+});
+
+export const mayChangeFile = (user, file) => file.ownerId === user.id;
+export const mayChangeFolder = (user, folder) =>
+  isAdmin(user) || folder.createdBy === user.id;
+
+// Raster formats only: an SVG can carry a script.
+const IMAGE_MIMES = ["image/jpeg", "image/png", "image/gif", "image/webp"];
+
+export const isImage = ({ mime }) => IMAGE_MIMES.includes(mime);
+
+const OFFICE = "application/vnd.openxmlformats-officedocument";
+const MIMES = new Map(
+  Object.entries({
+    jpg: "image/jpeg",
+    jpeg: "image/jpeg",
+    png: "image/png",
+    gif: "image/gif",
+    webp: "image/webp",
+    pdf: "application/pdf",
+    txt: "text/plain",
+    csv: "text/csv",
+    zip: "application/zip",
+    docx: `${OFFICE}.wordprocessingml.document`,
+    xlsx: `${OFFICE}.spreadsheetml.sheet`,
+    pptx: `${OFFICE}.presentationml.presentation`,
+  }),
+);
+
+// Android finds an app by this type, and pickers often give none.
+export const mimeOf = (name, reported) =>
+  /^[\w.+-]{1,80}\/[\w.+-]{1,120}$/.test(reported) && reported !== UNKNOWN_MIME
+    ? reported.toLowerCase()
+    : (MIMES.get(extensionOf(name)) ?? UNKNOWN_MIME);
+
+export function pathTo(folders, folderId) {
+  const byId = new Map(folders.map((folder) => [folder.id, folder]));
+  const path = [];
+  for (
+    let folder = byId.get(folderId);
+    folder && !path.includes(folder);
+    folder = byId.get(folder.parentId)
+  )
+    path.unshift(folder);
+  return path;
+}
