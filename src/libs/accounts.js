@@ -168,6 +168,11 @@ export function createAccounts({
         await begin(code, grant, credentials.email);
       });
     },
+    async clearCache(code) {
+      const { cache, store } = connections.get(code);
+      cache?.forget();
+      await Promise.all([store.clearCache(), wipeFiles(code)]);
+    },
     signOut: (code) => inTurn(() => signOut(code)),
     forget: (code) =>
       inTurn(async () => {

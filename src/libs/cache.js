@@ -127,6 +127,11 @@ export async function openCache({ store, clock, storedForms }) {
       edit?.(client);
       refreshWhere(under(roots));
     },
+    forget() {
+      unsaved.clear();
+      client.removeQueries({ type: "inactive" });
+      client.resetQueries();
+    },
     lastUpdatedAt: () =>
       queries
         .getAll()

@@ -153,6 +153,7 @@ export async function openWorkspace(device) {
     signIn: accounts.signIn,
     signOut: accounts.signOut,
     forget: accounts.forget,
+    clearCache: accounts.clearCache,
     unsentWorkAt: accounts.unsentWorkAt,
     // What can wait, waits until there is something on screen.
     firstScreenDrawn() {

@@ -13,6 +13,7 @@ import { useFrame } from "../hooks/locations/useFrame";
 import { useLinkTarget } from "../hooks/locations/useLinks";
 import { useConnection, VisitContext } from "../hooks/useConnection";
 import { hideUndo } from "../hooks/useFeedback";
+import { useShowRoute } from "../hooks/useShownRoute";
 import { reportScreen } from "../platform/crashReports";
 import { openTarget } from "./links";
 import { routes } from "./routes";
@@ -52,7 +53,12 @@ function LinkFollower({ navigation, ready }) {
 function Navigation() {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  const noteScreen = () => reportScreen(navigation.getCurrentRoute()?.name);
+  const showRoute = useShowRoute();
+  const noteScreen = () => {
+    const { name, params } = navigation.getCurrentRoute();
+    reportScreen(name);
+    showRoute({ name, id: params?.id });
+  };
   const stack = useMemo(
     () => (
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,10 +1,15 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { DEFAULT_PREFERENCES, preferencesReducer } from "./slice/preferences";
+import { shownRouteReducer } from "./slice/shownRoute";
 import { viewOf, workspaceChanged, workspaceReducer } from "./slice/workspace";
 
 export async function openStore(workspace) {
   const store = configureStore({
-    reducer: { workspace: workspaceReducer, preferences: preferencesReducer },
+    reducer: {
+      workspace: workspaceReducer,
+      preferences: preferencesReducer,
+      shownRoute: shownRouteReducer,
+    },
     preloadedState: {
       workspace: viewOf(workspace),
       preferences: {

@@ -20,11 +20,13 @@ afterEach(async () => {
   running = undefined;
 });
 
-export const press = async (name, role = "button") =>
+export async function press(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
 
-export const type = async (label, text) =>
+export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
 
 export async function signIn(code, who) {
   await type("Location code", code);
