@@ -1,8 +1,12 @@
+import * as v from "valibot";
 import { taskRecord } from "../rules/tasks.js";
 import { path } from "./http.js";
 import { pageOf } from "./replies.js";
 
-const taskPage = pageOf(taskRecord);
+const taskPage = v.looseObject({
+  ...pageOf(taskRecord).entries,
+  total: v.number(),
+});
 
 export const listTasks = (request, params) =>
   request({ url: "/tasks", params, reply: taskPage });

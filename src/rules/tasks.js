@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { addDays } from "../helpers/japanTime.js";
+import { addDays, startOfWeek } from "../helpers/japanTime.js";
 import { searchMatcher } from "../helpers/search.js";
 import {
   date,
@@ -76,7 +76,37 @@ export function matchesTaskFilter(
   );
 }
 
-export const byDueDate = (a, b) => {
-  const [first, second] = [a, b].map((task) => task.dueDate ?? NO_DUE_DATE);
-  return Number(first > second) - Number(first < second);
-};
+const compare = (a, b) => Number(a > b) - Number(a < b);
+const urgency = (task) => TASK_PRIORITIES.indexOf(task.priority);
+
+// The server's order too, so a task that is put back lands where the next fetch will have it.
+export const byDueDate = (a, b) =>
+  compare(a.dueDate ?? NO_DUE_DATE, b.dueDate ?? NO_DUE_DATE) ||
+  urgency(b) - urgency(a) ||
+  compare(a.title, b.title) ||
+  compare(a.id, b.id);
+
+export const byLatestChange = (a, b) => compare(b.updatedAt, a.updatedAt);
+
+export const isOverdue = ({ dueDate, status }, today) =>
+  status !== "done" && (dueDate ?? NO_DUE_DATE) < today;
+
+// Puts a {heading} before each run of open tasks, which must be in order of due date.
+export function withDueHeadings(tasks, today, firstWeekday) {
+  const nextWeek = addDays(startOfWeek(today, firstWeekday), 7);
+  function headingOf({ dueDate }) {
+    if (!dueDate) return "undated";
+    if (dueDate < today) return "overdue";
+    if (dueDate === today) return "today";
+    return dueDate < nextWeek ? "thisWeek" : "later";
+  }
+  const rows = [];
+  let current;
+  for (const task of tasks) {
+    const heading = headingOf(task);
+    if (heading !== current) rows.push({ id: heading, heading });
+    current = heading;
+    rows.push(task);
+  }
+  return rows;
+}

@@ -12,14 +12,19 @@ import {
   taskRecord,
 } from "../../src/rules/tasks.js";
 import { laterThan } from "../core/operations.js";
-import { previewOf, selection } from "../core/paging.js";
+import { countOf, previewOf } from "../core/paging.js";
 import { allowed, found } from "../core/refusal.js";
 import { notify } from "../notifications/notify.js";
 import { requireActiveUsers } from "../people/index.js";
 import { demo } from "./demo.js";
 
 const TASKS_ON_HOME = 20;
-const DUE = `coalesce(dueDate, '${NO_DUE_DATE}')`;
+const BY_DUE_DATE = [
+  `coalesce(dueDate, '${NO_DUE_DATE}')`,
+  "CASE priority WHEN 'high' THEN 0 WHEN 'normal' THEN 1 ELSE 2 END",
+  "title",
+  "id",
+];
 const SCOPES = {
   mine: "assigneeId = :me OR createdBy = :me",
   created: "createdBy = :me",
@@ -44,24 +49,15 @@ function announce(context, task, previousAssigneeId) {
 }
 
 function list({ db, user, query: { status, scope, q } }) {
-  const inScope = {
+  const listing = {
     from: "tasks",
-    where: [SCOPES[scope]],
+    where: [SCOPES[scope], status && "status = :status"],
     values: { me: user.id, status },
     search: "searchKey",
-  };
-  const { sql, values } = selection(inScope, q);
-  const counts = db.get(
-    `SELECT ${TASK_STATUSES.map((each) => `count(*) FILTER (WHERE status = '${each}') AS ${each}`)} ${sql}`,
-    values,
-  );
-  return {
-    ...inScope,
-    where: [...inScope.where, status && "status = :status"],
-    orderBy: [status === "done" ? "updatedAt" : DUE, "rowid"],
+    orderBy: status === "done" ? ["updatedAt", "rowid"] : BY_DUE_DATE,
     descending: status === "done",
-    extras: { counts },
   };
+  return { ...listing, extras: { total: countOf(db, listing, q) } };
 }
 
 export default {
@@ -70,7 +66,9 @@ export default {
     `CREATE TABLE tasks (id TEXT PRIMARY KEY, title TEXT NOT NULL, description TEXT, assigneeId TEXT NOT NULL, dueDate TEXT,
        priority TEXT NOT NULL, status TEXT NOT NULL, createdBy TEXT NOT NULL, updatedAt TEXT NOT NULL,
        searchKey TEXT GENERATED ALWAYS AS (search_key(title, description)) STORED);
-     CREATE INDEX tasksByDueDate ON tasks (status, coalesce(dueDate, '9999-12-31'));
+     CREATE INDEX tasksByDueDate ON tasks (status, coalesce(dueDate, '9999-12-31'),
+       CASE priority WHEN 'high' THEN 0 WHEN 'normal' THEN 1 ELSE 2 END, title, id);
+     CREATE INDEX tasksByChange ON tasks (status, updatedAt);
      CREATE INDEX tasksOfAssignee ON tasks (assigneeId);`,
   ],
   demo,
@@ -81,7 +79,7 @@ export default {
         from: "tasks",
         where: ["assigneeId = :me", "status != 'done'", "dueDate <= :last"],
         values: { me: user.id, last: lastDueDateOnHome(today) },
-        orderBy: ["dueDate", "rowid"],
+        orderBy: BY_DUE_DATE,
       },
       TASKS_ON_HOME,
     ),
@@ -90,8 +88,7 @@ export default {
     {
       method: "GET",
       path: "/tasks",
-      summary:
-        "Tasks by due date (done ones newest first), with a count per status",
+      summary: "Tasks by due date (done ones newest first), with their total",
       query: {
         status: v.optional(v.picklist(TASK_STATUSES)),
         scope: v.optional(v.picklist(TASK_SCOPES)),

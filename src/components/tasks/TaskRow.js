@@ -1,70 +1,100 @@
-import { StyleSheet } from "react-native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
-import { formatDay, formatNearbyDay } from "../../helpers/format";
+import { size, space } from "../../assets/theme";
+import { formatNearbyDay } from "../../helpers/format";
+import { isOverdue } from "../../rules/tasks";
 import { IconButton } from "../Button";
+import { Icon } from "../Icon";
 import { Pill } from "../Pill";
 import { Row, Wrap } from "../Row";
 import { Text } from "../Text";
+import { STATUS_LOOKS, STATUS_MOVES } from "./statusLooks";
 
-export function DueDate({ task: { dueDate, status }, today }) {
+function DueDate({ task, today }) {
   const t = useT();
-  if (!dueDate)
-    return (
-      <Text type="meta" color="secondary">
-        {t("tasks.noDueDate")}
-      </Text>
-    );
-  if (dueDate < today && status !== "done")
+  const date = formatNearbyDay(task.dueDate, t.language, today);
+  if (isOverdue(task, today))
     return (
       <Text type="tag" color="danger">
-        {t("tasks.overdue", { date: formatDay(dueDate, t.language) })}
+        {t("tasks.overdue", { date })}
       </Text>
     );
+  const urgent = task.dueDate === today && task.status !== "done";
   return (
-    <Text
-      type="meta"
-      bold={dueDate === today}
-      color={dueDate === today ? "accentText" : "secondary"}
-    >
-      {formatNearbyDay(dueDate, t.language, today)}
+    <Text type="meta" bold={urgent} color={urgent ? "accentText" : "secondary"}>
+      {date}
     </Text>
   );
 }
 
-export function TaskRow({ task, today, assignee, onOpen, onStatus }) {
+// Without `onStatus` the task is someone else's. A `mixed` list has tasks of several statuses, and only the tick.
+export const TaskRow = memo(function TaskRow({
+  task,
+  today,
+  assigneeName,
+  mixed,
+  onOpen,
+  onStatus,
+}) {
   const t = useT();
   const done = task.status === "done";
+  const { main, other } = STATUS_MOVES[task.status];
+  const moveTo = (status) => ({
+    label: t(`tasks.moveTo.${status}`, { title: task.title }),
+    onPress: () => onStatus(task, status),
+  });
+  const tick = onStatus ? (
+    <IconButton
+      icon={done ? "checkmark-circle" : "ellipse-outline"}
+      color={done ? "accent" : "strongBorder"}
+      style={styles.tick}
+      {...moveTo(main)}
+    />
+  ) : (
+    <View style={[styles.tick, styles.locked]}>
+      <Icon name="lock-closed-outline" size={18} color="strongBorder" />
+    </View>
+  );
+  const details = [
+    task.dueDate && <DueDate key="due" task={task} today={today} />,
+    assigneeName && (
+      <Text key="assignee" type="meta" color="secondary">
+        {assigneeName}
+      </Text>
+    ),
+    mixed && task.status === "doing" && (
+      <Pill key="doing" tone="blue" text={t("tasks.statuses.doing")} />
+    ),
+    task.priority === "high" && !done && (
+      <Pill key="high" tone="danger" text={t("tasks.highPriority")} />
+    ),
+  ].filter(Boolean);
   return (
     <Row
       title={task.title}
       color={done ? "secondary" : undefined}
       onPress={() => onOpen(task)}
-      before={
-        <IconButton
-          icon={done ? "checkmark-circle" : "ellipse-outline"}
-          color={done ? "accent" : "strongBorder"}
-          label={t(done ? "tasks.reopen" : "tasks.markDone", {
-            title: task.title,
-          })}
-          onPress={() => onStatus(task, done ? "todo" : "done")}
-          style={styles.check}
-        />
+      before={tick}
+      after={
+        onStatus &&
+        !mixed && (
+          <IconButton
+            icon={STATUS_LOOKS[other].icon}
+            color="strongBorder"
+            style={styles.second}
+            {...moveTo(other)}
+          />
+        )
       }
     >
-      <Wrap>
-        <DueDate task={task} today={today} />
-        {assignee && (
-          <Text type="meta" color="secondary">
-            {assignee.displayName}
-          </Text>
-        )}
-        {task.priority === "high" && !done && (
-          <Pill tone="danger" text={t("tasks.highPriority")} />
-        )}
-      </Wrap>
+      {details.length > 0 && <Wrap>{details}</Wrap>}
     </Row>
   );
-}
+});
 
-const styles = StyleSheet.create({ check: { marginLeft: space.small } });
+const styles = StyleSheet.create({
+  tick: { marginLeft: space.small },
+  locked: { width: size.target, alignItems: "center" },
+  second: { marginRight: space.tiny },
+});

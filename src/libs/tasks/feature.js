@@ -1,53 +1,15 @@
 import { changeTask } from "../../api/tasks.js";
-import { japanDate } from "../../helpers/japanTime.js";
+import { storeTask } from "./cachedTasks.js";
 import { taskListQuery } from "./queries.js";
-import {
-  changedTasks,
-  overlayHome,
-  overlayList,
-  STATUS_CHANGE,
-  withChange,
-} from "./statusChanges.js";
+import { STATUS_CHANGE } from "./statusChanges.js";
 
-function absorb({ user, device }, client, entry) {
-  const changes = changedTasks([entry]);
-  for (const [queryKey, data] of client.getQueriesData({
-    queryKey: ["task", "list"],
-  })) {
-    if (!data) continue;
-    const items = overlayList(
-      data.pages.flatMap((page) => page.items),
-      changes,
-      user,
-      queryKey[2],
-    );
-    const pages = data.pages.map((page, index) => ({
-      ...page,
-      items: items.splice(
-        0,
-        index === data.pages.length - 1 ? items.length : page.items.length,
-      ),
-    }));
-    client.setQueryData(queryKey, { ...data, pages });
-  }
-  client.setQueryData(
-    ["task", "one", entry.result.id],
-    (task) => task && withChange(task, changes),
-  );
-  client.setQueryData(
-    ["dashboard"],
-    (home) =>
-      home && {
-        ...home,
-        tasks: overlayHome(
-          home.tasks,
-          changes,
-          user,
-          japanDate(device.clock.now()),
-        ),
-      },
-  );
-}
+const KEPT_FOR_OFFLINE = [
+  { status: "todo", scope: "mine" },
+  { status: "doing", scope: "mine" },
+  { status: "done", scope: "mine" },
+  { status: "todo", scope: "all" },
+  { status: "doing", scope: "all" },
+];
 
 export default {
   name: "tasks",
@@ -58,15 +20,17 @@ export default {
         changeTask(connection.requestOnce(clientId), payload.task.id, {
           status: payload.status,
         }),
-      absorb,
+      absorb: (connection, client, { result }) =>
+        storeTask(connection, client, result),
     },
   },
   prefetch: (connection, client) =>
     Promise.all(
-      ["todo", "doing"].map((status) =>
-        client.prefetchInfiniteQuery(
-          taskListQuery(connection, { status, scope: "mine" }),
-        ),
+      KEPT_FOR_OFFLINE.map((filter) =>
+        client.prefetchInfiniteQuery({
+          ...taskListQuery(connection, filter),
+          pages: filter.scope === "mine" ? 2 : 1,
+        }),
       ),
     ),
 };

@@ -1,12 +1,13 @@
 import { listTasks, readTask } from "../../api/tasks.js";
 import { pagedQuery } from "../cache.js";
+import { taskKey, taskListKey } from "./cachedTasks.js";
 
 export const taskListQuery = ({ request }, filter) =>
-  pagedQuery(["task", "list", filter], (cursor) =>
+  pagedQuery(taskListKey(filter), (cursor) =>
     listTasks(request, { ...filter, cursor }),
   );
 
 export const taskQuery = ({ request }, id) => ({
-  queryKey: ["task", "one", id],
+  queryKey: taskKey(id),
   queryFn: () => readTask(request, id),
 });

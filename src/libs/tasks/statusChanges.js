@@ -1,20 +1,26 @@
 import {
   byDueDate,
+  byLatestChange,
   matchesTaskFilter,
   showsOnHome,
 } from "../../rules/tasks.js";
 
 export const STATUS_CHANGE = "taskStatus";
 
-// The latest change to each task, as the task should now look.
+// By id, oldest change first: the `task` as it should now look, and as it was `before` any change still unsent.
 export function changedTasks(entries) {
   const changes = new Map();
   for (const { kind, payload, result } of entries) {
-    if (kind === STATUS_CHANGE)
-      changes.set(payload.task.id, {
-        task: result ?? { ...payload.task, status: payload.status },
-        confirmed: Boolean(result),
-      });
+    if (kind !== STATUS_CHANGE) continue;
+    const { id } = payload.task;
+    const before = changes.get(id)?.before ?? payload.task;
+    changes.delete(id);
+    changes.set(
+      id,
+      result
+        ? { task: result, confirmed: true }
+        : { task: { ...payload.task, status: payload.status }, before },
+    );
   }
   return changes;
 }
@@ -26,28 +32,42 @@ export function withChange(task, changes) {
   return task.updatedAt < change.task.updatedAt ? change.task : task;
 }
 
-function overlay(tasks, changes, belongs) {
-  const arrivals = [...changes.values()]
-    .map(({ task }) => task)
-    .filter((task) => !tasks.some(({ id }) => id === task.id));
-  const laidOver = [
-    ...arrivals,
-    ...tasks.map((task) => withChange(task, changes)),
-  ];
-  return laidOver.filter((task) => !changes.has(task.id) || belongs(task));
-}
+// `items` are the first of `total` tasks in the given order.
+function overlay({ items, total }, changes, belongs, order) {
+  const loaded = new Set(items.map(({ id }) => id));
+  const unloaded = [...changes.values()]
+    .filter(({ task }) => !loaded.has(task.id))
+    .reverse();
+  const shown = [
+    ...unloaded.map(({ task }) => task),
+    ...items.map((task) => withChange(task, changes)),
+  ].filter((task) => !changes.has(task.id) || belongs(task));
 
-export function overlayList(tasks, changes, user, filter) {
-  if (changes.size === 0) return tasks;
-  const laidOver = overlay(tasks, changes, (task) =>
-    matchesTaskFilter(task, user, filter),
+  const last = items.at(-1);
+  const countedFurtherDown = unloaded.filter(
+    ({ task, before = task }) =>
+      belongs(before) && (!last || order(before, last) > 0),
   );
-  return filter.status === "done" ? laidOver : laidOver.sort(byDueDate);
+  const furtherDown = total - items.length - countedFurtherDown.length;
+  return {
+    // A change still unsent has no time from the server yet, and is already in front.
+    items: order === byLatestChange ? shown : shown.sort(order),
+    total: shown.length + Math.max(furtherDown, 0),
+  };
 }
 
-export function overlayHome({ items, total }, changes, user, today) {
-  const laidOver = overlay(items, changes, (task) =>
-    showsOnHome(task, user, today),
-  ).sort(byDueDate);
-  return { items: laidOver, total: total + laidOver.length - items.length };
-}
+export const overlayList = (list, changes, user, filter) =>
+  overlay(
+    list,
+    changes,
+    (task) => matchesTaskFilter(task, user, filter),
+    filter.status === "done" ? byLatestChange : byDueDate,
+  );
+
+export const overlayHome = (preview, changes, user, today) =>
+  overlay(
+    preview,
+    changes,
+    (task) => showsOnHome(task, user, today),
+    byDueDate,
+  );

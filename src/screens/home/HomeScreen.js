@@ -11,7 +11,8 @@ import { Text } from "../../components/Text";
 import { formatDay } from "../../helpers/format";
 import { inJapan } from "../../helpers/japanTime";
 import { useDashboard } from "../../hooks/home/useDashboard";
-import { useHomeTasks, useSetTaskStatus } from "../../hooks/tasks/useTasks";
+import { useHomeTasks } from "../../hooks/home/useHomeTasks";
+import { useSetTaskStatus } from "../../hooks/tasks/useTaskStatus";
 import { useMe } from "../../hooks/useConnection";
 import { useMinute, useToday } from "../../hooks/useNow";
 
@@ -39,6 +40,7 @@ function OpenTasks({ preview, today, navigation }) {
         )}
         {items.map((task) => (
           <TaskRow
+            mixed
             key={task.id}
             task={task}
             today={today}

@@ -9,41 +9,46 @@ import { PeopleSheet } from "../../components/PeopleSheet";
 import { Wrap } from "../../components/Row";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
+import { Loaded } from "../../components/States";
 import { TextField } from "../../components/TextField";
 import { Avatar } from "../../components/Tile";
 import { TimeField } from "../../components/TimeField";
 import { addDays } from "../../helpers/japanTime";
-import { useTaskForm } from "../../hooks/tasks/useTasks";
+import { useTask, useTaskForm } from "../../hooks/tasks/useTask";
 import { useToast } from "../../hooks/useFeedback";
 import { useToday } from "../../hooks/useNow";
 import { usePeople } from "../../hooks/usePeople";
 import { TITLE_LIMIT } from "../../rules/fields";
 import { DESCRIPTION_LIMIT, TASK_PRIORITIES } from "../../rules/tasks";
 
-export function TaskFormScreen({ navigation }) {
+function TaskForm({ task, navigation }) {
   const t = useT();
   const toast = useToast();
   const today = useToday();
   const people = usePeople();
   const [choosing, setChoosing] = useState(false);
-  const form = useTaskForm(() => {
-    navigation.goBack();
-    toast(t("tasks.created"));
+  const form = useTaskForm(task, () => {
+    if (navigation.isFocused()) navigation.goBack();
+    toast(t(task ? "tasks.saved" : "tasks.created"));
   });
   const assignee = people.find(form.values.assigneeId);
   const quickDates = [
     [t("common.today"), today],
     [t("common.tomorrow"), addDays(today, 1)],
+    [t("tasks.inAWeek"), addDays(today, 7)],
     [t("tasks.noDueDate"), null],
   ];
 
   return (
-    <Screen title={t("tasks.new")} footer={<FormFooter form={form} />}>
+    <Screen
+      title={t(task ? "tasks.edit" : "tasks.new")}
+      footer={<FormFooter form={form} />}
+    >
       <ScrollBody>
         <Card padded>
           <TextField
             required
-            autoFocus
+            autoFocus={!task}
             label={t("tasks.fields.title")}
             limit={TITLE_LIMIT}
             {...form.text("title")}
@@ -105,3 +110,24 @@ export function TaskFormScreen({ navigation }) {
     </Screen>
   );
 }
+
+function EditForm({ id, navigation }) {
+  const t = useT();
+  const record = useTask(id);
+  // Kept once it is there: if the task is deleted meanwhile, what was typed stays on screen.
+  const [task, setTask] = useState(record.data);
+  if (!task && record.data) setTask(record.data);
+  if (task) return <TaskForm task={task} navigation={navigation} />;
+  return (
+    <Screen title={t("tasks.edit")}>
+      <Loaded record={record}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+export const TaskFormScreen = ({ navigation, route: { params } }) =>
+  params?.id ? (
+    <EditForm id={params.id} navigation={navigation} />
+  ) : (
+    <TaskForm navigation={navigation} />
+  );
