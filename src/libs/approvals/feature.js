@@ -1,1 +1,30 @@
-export default { name: "approvals" };
+import {
+  applicationListQuery,
+  applicationTypesQuery,
+  TO_APPROVE,
+} from "./queries.js";
+
+const prefetchLists = (connection, client) =>
+  [TO_APPROVE, { box: "mine" }].map((filter) =>
+    client.prefetchInfiniteQuery(applicationListQuery(connection, filter)),
+  );
+
+export default {
+  name: "approvals",
+  prefetch: (connection, client) =>
+    Promise.all([
+      client.prefetchQuery(applicationTypesQuery(connection)),
+      ...prefetchLists(connection, client),
+    ]),
+  attach: (connection) => ({
+    // The badge is always on screen and so always fresh; the lists must match it in the next dead spot.
+    onFrame({ type, targetType }) {
+      if (
+        type === "changed" &&
+        targetType === "application" &&
+        connection.cache
+      )
+        prefetchLists(connection, connection.cache.client);
+    },
+  }),
+};

@@ -1,0 +1,107 @@
+import {
+  changeApplication,
+  createApplication,
+  readApplication,
+} from "../../api/applications.js";
+import { Failure, isRefusal } from "../../api/failure.js";
+import { isBlank } from "../../rules/applicationValues.js";
+import { submit } from "./actions.js";
+
+export const FORM_DRAFTS = "application-form:";
+
+export const formDraftName = ({ id, typeId }) =>
+  FORM_DRAFTS + (id ?? `new:${typeId}`);
+
+const comparable = (value) => JSON.stringify(isBlank(value) ? null : value);
+
+const sameValues = (one, other) =>
+  Object.keys({ ...one, ...other }).every(
+    (name) => comparable(one[name]) === comparable(other[name]),
+  );
+
+// What is typed stays on the device until the server holds it. `id` and `values` are those of a saved draft.
+export function openForm(connection, { id: firstId, typeId, values = {} }) {
+  const { drafts, device } = connection;
+  let id = firstId;
+  const name = () => formDraftName({ id, typeId });
+  const kept = drafts.get(name());
+  let saved = values;
+  let typed = kept?.values ?? values;
+  let attempt = kept?.attempt;
+
+  const isUnsaved = () => Boolean(attempt) || !sameValues(typed, saved);
+  const keep = () =>
+    drafts.set(
+      name(),
+      isUnsaved() ? { id, typeId, values: typed, attempt } : undefined,
+    );
+  // A full disk has been reported while typing, and must not stop the words from reaching the server.
+  const tryToKeep = () => keep().catch(() => {});
+
+  async function become(nextId, nextSaved) {
+    const previous = name();
+    [id, saved, attempt] = [nextId, nextSaved, undefined];
+    await tryToKeep();
+    if (previous !== name()) await drafts.remove(previous).catch(() => {});
+  }
+
+  // A create whose reply was lost is repeated unchanged, so it never makes a second draft.
+  async function create(sent) {
+    attempt ??= { key: device.newId(), values: sent };
+    await tryToKeep();
+    try {
+      const draft = await createApplication(
+        connection.requestOnce(attempt.key),
+        typeId,
+        attempt.values,
+      );
+      await become(draft.id, draft.values);
+      return draft;
+    } catch (error) {
+      if (isRefusal(error)) await become(undefined, saved);
+      throw error;
+    }
+  }
+
+  // Either an earlier submit of these very values went through unseen, or the draft was dealt with elsewhere.
+  async function change(sent) {
+    try {
+      return await changeApplication(connection.request, id, sent);
+    } catch (error) {
+      if (![404, 409].includes(error.status)) throw error;
+      const current =
+        error.status === 409 && (await readApplication(connection.request, id));
+      if (current && sameValues(current.values, sent)) return current;
+      await become(undefined, {});
+      throw new Failure("draft_gone", { status: 409 });
+    }
+  }
+
+  async function send(sent, submitting) {
+    const asSent = typed;
+    const isNew = !id && !attempt;
+    let application;
+    if (!id) application = await create(sent);
+    if (!isNew) application = await change(sent);
+    await become(id, asSent);
+    if (!submitting || application.status !== "draft") return application;
+    const submitted = await submit(connection.request, id);
+    await become(id, typed);
+    return submitted;
+  }
+
+  return {
+    restored: Boolean(kept),
+    values: () => typed,
+    isUnsaved,
+    set(changes) {
+      typed = { ...typed, ...changes };
+      return keep();
+    },
+    discard() {
+      [typed, attempt] = [saved, undefined];
+      return keep();
+    },
+    send,
+  };
+}
