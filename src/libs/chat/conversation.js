@@ -1,0 +1,101 @@
+import { japanDate, MINUTE } from "../../helpers/japanTime.js";
+import { isReadBy } from "../../rules/chat.js";
+import { mergeMessages } from "./timeline.js";
+
+export const MESSAGE = "message";
+
+const RUN_GAP = 5 * MINUTE;
+
+// The same before and after the server confirms a message, so its row stays in place.
+export const keyOfMessage = ({ senderId, clientId }) =>
+  `${senderId}:${clientId}`;
+
+function remembered(describe) {
+  const results = new WeakMap();
+  return (object, ...more) => {
+    if (!results.has(object)) results.set(object, describe(object, ...more));
+    return results.get(object);
+  };
+}
+
+const dayOf = remembered(({ createdAt }) => japanDate(createdAt));
+
+export const unsentMessageOf = remembered(
+  ({ clientId, payload, queuedAt, state, error }, senderId) => ({
+    ...payload,
+    clientId,
+    senderId,
+    createdAt: queuedAt,
+    state,
+    error,
+  }),
+);
+
+// What a room shows: the server's messages in its order, then the unsent ones in the outbox's.
+export function conversationOf(messages, entries, roomId, myId) {
+  const own = entries.filter(
+    ({ kind, payload }) => kind === MESSAGE && payload.roomId === roomId,
+  );
+  if (own.length === 0) return messages;
+  const confirmed = mergeMessages(
+    messages,
+    own.flatMap(({ result }) => result ?? []),
+  );
+  const arrived = new Set(confirmed.map(keyOfMessage));
+  return [
+    ...confirmed,
+    ...own
+      .map((entry) => unsentMessageOf(entry, myId))
+      .filter((message) => !arrived.has(keyOfMessage(message))),
+  ];
+}
+
+export const firstUnreadOf = (messages, read, myId) =>
+  messages.find(
+    (message) => message.senderId !== myId && !isReadBy(read, message),
+  );
+
+// Each message with its place in its day and in its sender's run.
+export function rowsOf(messages, firstUnread) {
+  let day = "";
+  const rows = messages.map((message, index) => {
+    const previous = messages[index - 1];
+    // An unsent message has this device's time, which may be before that of the message above it.
+    const startsDay = dayOf(message) > day;
+    if (startsDay) day = dayOf(message);
+    const startsUnread = message === firstUnread;
+    return {
+      key: keyOfMessage(message),
+      message,
+      day: startsDay ? day : undefined,
+      startsUnread,
+      startsRun:
+        startsDay ||
+        startsUnread ||
+        previous.senderId !== message.senderId ||
+        Date.parse(message.createdAt) - Date.parse(previous.createdAt) >
+          RUN_GAP,
+    };
+  });
+  rows.forEach((row, index) => {
+    row.endsRun = rows[index + 1]?.startsRun ?? true;
+  });
+  return rows;
+}
+
+export const DRAFT_PREFIX = "chat:";
+
+// By room, the most pressing thing written here that the server does not have: refused, waiting, or a draft.
+export function unsentByRoom(entries, drafts) {
+  const unsent = new Map(
+    drafts.map(([name, body]) => [
+      name.slice(DRAFT_PREFIX.length),
+      { state: "draft", body },
+    ]),
+  );
+  for (const pressing of ["waiting", "refused"])
+    for (const { kind, state, payload } of entries)
+      if (kind === MESSAGE && state === pressing)
+        unsent.set(payload.roomId, { state, body: payload.body });
+  return unsent;
+}
