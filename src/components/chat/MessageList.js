@@ -1,0 +1,188 @@
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { FlatList, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { radius, size, space, themed } from "../../assets/theme";
+import { Button } from "../Button";
+import { Icon } from "../Icon";
+import { Skeleton } from "../States";
+import { Tappable } from "../Tappable";
+import { Text } from "../Text";
+
+const NEAR_LATEST = 80;
+const SEEK_INTERVAL = 80;
+const ROWS_ON_A_SCREEN = 12;
+const HOLD_PLACE = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: NEAR_LATEST,
+};
+const keyOf = ({ key }) => key;
+
+function Jump({ icon, title, onPress, style }) {
+  const styles = useStyles();
+  return (
+    <Tappable label={title} onPress={onPress} style={[styles.jump, style]}>
+      <Icon name={icon} size={18} color="accentText" />
+      <Text type="label" color="accentText">
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+function OlderEnd({ error, onRetry }) {
+  const styles = useStyles();
+  const t = useT();
+  if (!error) return <Skeleton rows={1} />;
+  return (
+    <View style={styles.olderEnd}>
+      <Text type="meta" color="secondary" center>
+        {t.error(error.code, { module: "chat" })}
+      </Text>
+      <Button kind="link" title={t("common.retry")} onPress={() => onRetry()} />
+    </View>
+  );
+}
+
+// Rows have no known height, so reaching one that is not laid out takes a few steps.
+function useUnreadSeek(list, { rows, loadOlder, olderError }) {
+  const [line, setLine] = useState("unknown");
+  const index = rows.findIndex(({ startsUnread }) => startsUnread);
+
+  useEffect(() => {
+    if (line !== "sought" || olderError) return undefined;
+    const timer = setInterval(() => {
+      if (index < 0) loadOlder();
+      else
+        list.current.scrollToIndex({
+          index,
+          viewPosition: 0.9,
+          animated: false,
+        });
+    }, SEEK_INTERVAL);
+    return () => clearInterval(timer);
+  }, [line, index, list, loadOlder, olderError]);
+
+  const noteVisible = useCallback(({ viewableItems }) => {
+    if (viewableItems.some(({ item }) => item.startsUnread)) setLine("seen");
+    else if (viewableItems.length > 0)
+      setLine((now) => (now === "unknown" ? "hidden" : now));
+  }, []);
+
+  return {
+    hidden: line === "hidden",
+    seek: () => setLine("sought"),
+    giveUp: () => setLine((now) => (now === "sought" ? "hidden" : now)),
+    noteVisible,
+  };
+}
+
+// Inverted, so that an older page extends the far end and moves nothing. `conversation` is what useConversation returns.
+export function MessageList({
+  ref,
+  conversation,
+  renderRow,
+  atLatest,
+  onAtLatest,
+  newCount,
+}) {
+  const styles = useStyles();
+  const t = useT();
+  const list = useRef(null);
+  const { rows, hasOlder, loadOlder, olderError, error, refresh } =
+    conversation;
+  const unread = useUnreadSeek(list, conversation);
+
+  function showLatest() {
+    unread.giveUp();
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  return (
+    <View style={styles.list}>
+      <FlatList
+        inverted
+        ref={list}
+        testID="messages"
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        initialNumToRender={ROWS_ON_A_SCREEN}
+        windowSize={7}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          onAtLatest(nativeEvent.contentOffset.y < NEAR_LATEST)
+        }
+        onScrollBeginDrag={unread.giveUp}
+        onViewableItemsChanged={unread.noteVisible}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current.scrollToOffset({
+            offset: index * averageItemLength,
+            animated: false,
+          })
+        }
+        onEndReached={loadOlder}
+        onEndReachedThreshold={2}
+        ListFooterComponent={
+          hasOlder ? (
+            <OlderEnd
+              error={olderError ?? error}
+              onRetry={() => refresh().then(loadOlder)}
+            />
+          ) : null
+        }
+        contentContainerStyle={styles.content}
+      />
+      {conversation.offersUnread && unread.hidden && (
+        <Jump
+          icon="arrow-up"
+          title={t("chat.toFirstUnread")}
+          onPress={unread.seek}
+          style={styles.up}
+        />
+      )}
+      {!atLatest && (
+        <Jump
+          icon="arrow-down"
+          title={
+            newCount > 0
+              ? t("chat.newCount", { count: newCount })
+              : t("chat.toLatest")
+          }
+          onPress={showLatest}
+          style={styles.down}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  list: { flex: 1 },
+  content: { paddingTop: space.medium },
+  olderEnd: { alignItems: "center", padding: space.gutter },
+  jump: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.tiny,
+    minHeight: size.target,
+    paddingHorizontal: space.gutter,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    boxShadow: palette.floatShadow,
+  },
+  up: { top: space.medium, alignSelf: "center" },
+  down: { bottom: space.medium, alignSelf: "center" },
+}));

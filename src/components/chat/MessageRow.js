@@ -1,0 +1,229 @@
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { radius, size, space, themed } from "../../assets/theme";
+import { formatNearbyDay, formatTime } from "../../helpers/format";
+import { splitLinks } from "../../rules/chat";
+import { Tappable } from "../Tappable";
+import { Text } from "../Text";
+import { Avatar } from "../Tile";
+
+const AVATAR_SIZE = 34;
+const LARGEST_STAMP = 1.5;
+
+function Words({ body, ink, onLink }) {
+  const styles = useStyles();
+  return (
+    <Text type="row" {...ink}>
+      {splitLinks(body).map(({ text, isLink }, index) =>
+        isLink ? (
+          <Text
+            key={index}
+            type="row"
+            {...ink}
+            role="link"
+            onPress={() => onLink(text)}
+            style={styles.link}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+// The time beside a bubble is also the button for what a long press opens.
+function Stamp({ message: { state, createdAt }, mine, receipt, onPress }) {
+  const styles = useStyles();
+  const t = useT();
+  const time = formatTime(createdAt);
+  const status = state ? t(`chat.states.${state}`) : receipt;
+  const statusColor = { waiting: "secondary", refused: "danger" }[state];
+  return (
+    <Tappable
+      label={[status, t("chat.options", { time })]
+        .filter(Boolean)
+        .join(t("common.separator"))}
+      onPress={onPress}
+      style={[styles.stamp, mine && styles.ownStamp]}
+    >
+      {status ? (
+        <Text
+          type="tiny"
+          bold={state === "refused"}
+          color={statusColor ?? "accentText"}
+          maxFontSizeMultiplier={LARGEST_STAMP}
+        >
+          {status}
+        </Text>
+      ) : null}
+      {!state && (
+        <Text
+          type="tiny"
+          color="secondary"
+          maxFontSizeMultiplier={LARGEST_STAMP}
+        >
+          {time}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+function UnreadLine() {
+  const styles = useStyles();
+  const t = useT();
+  return (
+    <View style={styles.unread}>
+      <View style={styles.rule} />
+      <Text type="tag" color="accentText">
+        {t("chat.unreadLine")}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+function lookOf({ state }, mine) {
+  if (state === "refused") return ["refused", { tone: "danger" }];
+  if (state) return ["waiting", { tone: "accent" }];
+  return mine ? ["sent", { color: "onFill" }] : ["received", {}];
+}
+
+// Every prop is a plain value or keeps its identity, so a new message leaves the other rows alone.
+export const MessageRow = memo(function MessageRow({
+  message,
+  day,
+  startsUnread,
+  startsRun,
+  endsRun,
+  mine,
+  senderName,
+  receipt,
+  highlighted,
+  today,
+  Attachment,
+  onOptions,
+  onLink,
+}) {
+  const styles = useStyles();
+  const t = useT();
+  const [look, ink] = lookOf(message, mine);
+  const showOptions = () => onOptions(message);
+  const stamp = <Stamp {...{ message, mine, receipt }} onPress={showOptions} />;
+  return (
+    <View style={[styles.row, startsRun && styles.run]}>
+      {day && (
+        <Text type="tag" color="secondary" style={styles.day}>
+          {formatNearbyDay(day, t.language, today)}
+        </Text>
+      )}
+      {startsUnread && <UnreadLine />}
+      {startsRun && !mine && (
+        <Text
+          type="meta"
+          color="secondary"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {senderName}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.line,
+          mine ? styles.ownLine : !endsRun && styles.indented,
+          highlighted && styles.highlighted,
+        ]}
+      >
+        {mine && stamp}
+        {!mine && endsRun && (
+          <Avatar
+            person={{ id: message.senderId, displayName: senderName }}
+            size={AVATAR_SIZE}
+          />
+        )}
+        <View style={[styles.content, mine && styles.ownContent]}>
+          {message.attachmentFileId ? (
+            <Attachment fileId={message.attachmentFileId} />
+          ) : null}
+          {message.body ? (
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onLongPress={showOptions}
+              style={[styles.bubble, styles[look]]}
+            >
+              <Words body={message.body} {...{ ink, onLink }} />
+            </Pressable>
+          ) : null}
+        </View>
+        {!mine && stamp}
+      </View>
+    </View>
+  );
+});
+
+const GAP = 6;
+const own = (backgroundColor) => ({
+  backgroundColor,
+  borderColor: backgroundColor,
+  borderBottomRightRadius: space.tiny,
+});
+
+const useStyles = themed((palette) => ({
+  row: { paddingHorizontal: space.medium, paddingTop: 3 },
+  run: { paddingTop: space.medium },
+  day: {
+    alignSelf: "center",
+    marginBottom: space.medium,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.tiny,
+    borderRadius: radius.round,
+    overflow: "hidden",
+    backgroundColor: palette.track,
+  },
+  unread: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.small,
+    marginBottom: space.medium,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: palette.accent },
+  name: { marginLeft: AVATAR_SIZE + 2 * GAP, marginBottom: 2 },
+  line: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
+  ownLine: { justifyContent: "flex-end" },
+  indented: { paddingLeft: AVATAR_SIZE + GAP },
+  highlighted: {
+    backgroundColor: palette.tones.warning.fill,
+    boxShadow: `0 0 0 3px ${palette.tones.warning.fill}`,
+    borderRadius: radius.field,
+  },
+  content: { flexShrink: 1, maxWidth: "82%", alignItems: "flex-start", gap: 3 },
+  ownContent: { alignItems: "flex-end" },
+  bubble: {
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius.bubble,
+    borderWidth: 1,
+  },
+  received: {
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+    borderBottomLeftRadius: space.tiny,
+  },
+  sent: own(palette.accentFill),
+  waiting: own(palette.tones.accent.fill),
+  refused: own(palette.tones.danger.fill),
+  link: { textDecorationLine: "underline" },
+  stamp: {
+    minWidth: size.target,
+    minHeight: size.target,
+    justifyContent: "flex-end",
+  },
+  ownStamp: { alignItems: "flex-end" },
+}));

@@ -1,0 +1,105 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { identityTone, space } from "../../assets/theme";
+import { formatRecency } from "../../helpers/format";
+import { steadyNumber } from "../../helpers/names";
+import { Card } from "../Card";
+import { CountBadge } from "../CountBadge";
+import { Tappable } from "../Tappable";
+import { Text } from "../Text";
+import { Avatar, Tile } from "../Tile";
+
+export const RoomAvatar = ({ id, partner, size }) =>
+  partner ? (
+    <Avatar person={partner} size={size} />
+  ) : (
+    <Tile
+      round
+      icon="people"
+      size={size}
+      tone={identityTone(steadyNumber(id))}
+    />
+  );
+
+export const RoomRow = memo(function RoomRow({
+  id,
+  title,
+  partner,
+  memberCount,
+  unreadCount,
+  at,
+  state,
+  preview,
+  today,
+  onOpen,
+}) {
+  const t = useT();
+  const time = at && formatRecency(at, t.language, today);
+  const flag =
+    state && t(state === "draft" ? "chat.draft" : `chat.states.${state}`);
+  const unread = unreadCount > 0;
+  const label = [
+    title,
+    unread && t("chat.unreadCount", { count: unreadCount }),
+    flag,
+    preview,
+    time,
+  ];
+  return (
+    <Card>
+      <Tappable
+        label={label.filter(Boolean).join(t("common.separator"))}
+        onPress={() => onOpen(id)}
+        style={styles.row}
+      >
+        <RoomAvatar {...{ id, partner }} size={46} />
+        <View style={styles.words}>
+          <View style={styles.line}>
+            <Text type="section" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {memberCount > 2 && (
+              <Text type="meta" color="secondary">{`(${memberCount})`}</Text>
+            )}
+            <Text type="meta" color="secondary" style={styles.time}>
+              {time}
+            </Text>
+          </View>
+          <View style={styles.line}>
+            <Text
+              color={unread ? "text" : "secondary"}
+              numberOfLines={1}
+              style={styles.preview}
+            >
+              {flag && (
+                <Text
+                  bold
+                  color={state === "refused" ? "danger" : "accentText"}
+                >
+                  {`${flag}  `}
+                </Text>
+              )}
+              {preview}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </View>
+        </View>
+      </Tappable>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.medium,
+    padding: 14,
+  },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: "row", alignItems: "center", gap: space.tiny },
+  title: { flexShrink: 1 },
+  time: { marginLeft: "auto", paddingLeft: space.tiny },
+  preview: { flex: 1 },
+});

@@ -1,0 +1,156 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo, useState } from "react";
+import { changeRoom, createRoom } from "../../api/chat";
+import { useT } from "../../assets/locales";
+import { searchMatcher } from "../../helpers/search";
+import { isGone } from "../../libs/cache";
+import { DRAFT_PREFIX, unsentByRoom } from "../../libs/chat/conversation";
+import {
+  roomKey,
+  roomQuery,
+  ROOMS_KEY,
+  roomsQuery,
+} from "../../libs/chat/queries";
+import { byRecency, previewOfText } from "../../libs/chat/rooms";
+import { newRoom, roomChanges } from "../../rules/chat";
+import { validate } from "../../rules/fields";
+import { useConnection, useOutboxEntries } from "../useConnection";
+import { useRecord } from "../useServerData";
+import { useWrite } from "../useWrite";
+
+const NAMES_IN_A_TITLE = 6;
+
+// describe(room) gives its title, and for a pair the other person.
+export function useRoomNames({ find, myId }) {
+  const t = useT();
+  return useCallback(
+    ({ name, isPair, memberIds }) => {
+      if (name) return { title: name };
+      const others = memberIds
+        .filter((id) => id !== myId)
+        .slice(0, NAMES_IN_A_TITLE)
+        .map(find);
+      return {
+        title:
+          others
+            .map(({ displayName }) => displayName)
+            .join(t("common.separator")) || t("chat.onlyMe"),
+        partner: isPair ? others[0] : undefined,
+      };
+    },
+    [find, myId, t],
+  );
+}
+
+// Read on return to the list, so that typing in a room above it renders nothing here.
+function useDraftsOnFocus() {
+  const { drafts } = useConnection();
+  const [list, setList] = useState(() => drafts.list(DRAFT_PREFIX));
+  useFocusEffect(
+    useCallback(() => setList(drafts.list(DRAFT_PREFIX)), [drafts]),
+  );
+  return list;
+}
+
+export function useRoomList(people, query) {
+  const t = useT();
+  const describe = useRoomNames(people);
+  const entries = useOutboxEntries();
+  const drafts = useDraftsOnFocus();
+  const { data, error, refresh } = useRecord(roomsQuery(useConnection()));
+  const { find } = people;
+
+  const items = useMemo(() => {
+    if (!data) return [];
+    const unsent = unsentByRoom(entries, drafts);
+    const listed = new Set(data.map(({ id }) => id));
+    // Unsent words keep a room within reach after its writer has left it.
+    const former = [...unsent.keys()]
+      .filter((id) => !listed.has(id))
+      .map((id) => ({ id, name: t("chat.formerRoom"), memberIds: [] }));
+    const matches = searchMatcher(query);
+    return [...former, ...data]
+      .filter(
+        ({ name, memberIds }) =>
+          !query ||
+          matches(
+            name,
+            ...memberIds
+              .map((id) => id !== people.myId && find(id).displayName)
+              .filter(Boolean),
+          ),
+      )
+      .map((room) => {
+        const shown = unsent.get(room.id) ?? room.lastMessage;
+        return {
+          ...describe(room),
+          id: room.id,
+          memberCount: room.memberIds.length,
+          unreadCount: room.unreadCount,
+          at: room.lastMessageAt,
+          state: unsent.get(room.id)?.state,
+          preview: shown
+            ? previewOfText(shown.body ?? "") || t("chat.attachment")
+            : t("chat.noMessages"),
+        };
+      });
+  }, [data, entries, drafts, query, describe, find, people.myId, t]);
+
+  return { items, loaded: data !== undefined, error, refresh };
+}
+
+// The list's copy of a room is the one kept live, and opens at once; its own route adds who has read how far.
+export function useRoom(id) {
+  const connection = useConnection();
+  const detail = useRecord(roomQuery(connection, id));
+  const { data: listed } = useQuery({
+    ...roomsQuery(connection),
+    select: useCallback((rooms) => rooms.find((room) => room.id === id), [id]),
+  });
+  const gone = isGone(detail.error);
+  return {
+    ...detail,
+    gone,
+    data: gone ? undefined : (listed ?? detail.data),
+    reads: detail.data?.reads,
+  };
+}
+
+function storeRoom(client, room, input) {
+  const { reads, ...listed } = room;
+  if (!input.leave) client.setQueryData(roomKey(room.id), room);
+  client.setQueryData(ROOMS_KEY, (rooms) =>
+    rooms
+      ?.filter(({ id }) => id !== room.id)
+      .concat(input.leave ? [] : listed)
+      .sort(byRecency),
+  );
+}
+
+// save(input) resolves to the room, or to nothing with `problem` set to an error code.
+function useRoomWrite(schema, send) {
+  const [problem, setProblem] = useState();
+  const write = useWrite({
+    quiet: true,
+    roots: ["room"],
+    store: storeRoom,
+    send,
+  });
+  async function save(input) {
+    const { value, fields } = validate(schema, input);
+    const { result, error } = fields
+      ? { error: { fields } }
+      : await write.run(value);
+    setProblem(Object.values(error?.fields ?? {})[0] ?? error?.code);
+    return result;
+  }
+  return { save, busy: write.busy, problem, clear: () => setProblem() };
+}
+
+export const useRoomCreation = () => useRoomWrite(newRoom, createRoom);
+
+export const useRoomChange = (id) =>
+  useRoomWrite(roomChanges, (request, changes) =>
+    changeRoom(request, id, changes),
+  );
