@@ -1,4 +1,7 @@
 import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import WebSocket from "ws";
 import { readSampleSeed } from "../stand-in/seed/sample.js";
 import { startStandIn } from "../stand-in/server.js";
@@ -40,4 +43,10 @@ export async function standInFor(test, options) {
   const standIn = await startTestStandIn(options);
   test.after(standIn.close);
   return standIn;
+}
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), "business-cloud-"));
+  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
 }
