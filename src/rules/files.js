@@ -76,9 +76,9 @@ export const mayChangeFolder = (user, folder) =>
   isAdmin(user) || folder.createdBy === user.id;
 
 // Raster formats only: an SVG can carry a script.
-const IMAGE_MIMES = ["image/jpeg", "image/png", "image/gif", "image/webp"];
+const RASTER_TYPES = ["image/jpeg", "image/png", "image/gif", "image/webp"];
 
-export const isImage = ({ mime }) => IMAGE_MIMES.includes(mime);
+export const isImage = ({ mime }) => RASTER_TYPES.includes(mime);
 
 const OFFICE = "application/vnd.openxmlformats-officedocument";
 const MIMES = new Map(

@@ -1,1 +1,3 @@
-export default {};
+import { FileScreen } from "../../screens/files/FileScreen";
+
+export default { File: () => FileScreen };

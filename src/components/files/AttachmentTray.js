@@ -1,0 +1,110 @@
+import { ScrollView, StyleSheet } from "react-native";
+import { useT } from "../../assets/locales";
+import { radius, size, space } from "../../assets/theme";
+import { formatSize, shortenName } from "../../helpers/fileNames";
+import { isImage } from "../../rules/files";
+import { IconButton } from "../Button";
+import { Card } from "../Card";
+import { Row } from "../Row";
+import { Text } from "../Text";
+import { FileTile } from "./FileTile";
+import { LocalImage } from "./LocalImage";
+import { percentOf, ProgressBar } from "./ProgressBar";
+
+// Two rows and a half, so that more are seen to follow.
+const TALLEST = 164;
+
+function statusOf({ state, progress, error, size: bytes }, t) {
+  if (error) return t.error(error, { module: "files" });
+  if (state === "sending")
+    return t("files.transfers.sending", { percent: percentOf(progress) });
+  if (state === "waiting") return t("files.transfers.waiting");
+  return bytes === undefined
+    ? t("files.transfers.preparing")
+    : formatSize(bytes);
+}
+
+function UploadRow({ item, onRetry, onCancel }) {
+  const t = useT();
+  const { key, name, state } = item;
+  const isMoving = ["waiting", "sending"].includes(state);
+  return (
+    <Row
+      lines={1}
+      title={shortenName(name, 22)}
+      leading={
+        isImage(item) && item.size !== undefined && state !== "refused" ? (
+          <LocalImage uri={item.uri} style={styles.thumbnail} />
+        ) : (
+          <FileTile name={name} />
+        )
+      }
+      after={
+        <>
+          {state === "failed" && (
+            <IconButton
+              icon="refresh"
+              color="accentText"
+              label={t("files.transfers.retry", { name })}
+              onPress={() => onRetry(key)}
+            />
+          )}
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={t(`files.transfers.${isMoving ? "cancel" : "remove"}`, {
+              name,
+            })}
+            onPress={() => onCancel(key)}
+          />
+        </>
+      }
+    >
+      <Text
+        type="meta"
+        color={item.error ? "danger" : "secondary"}
+        aria-live={item.error ? "polite" : undefined}
+      >
+        {statusOf(item, t)}
+      </Text>
+      {state === "sending" && (
+        <ProgressBar progress={item.progress} label={name} />
+      )}
+    </Row>
+  );
+}
+
+// Takes what useAttachments returns, and draws nothing while the tray is empty.
+export function AttachmentTray({
+  attachments: { items, retry, cancel },
+  style,
+}) {
+  if (items.length === 0) return null;
+  return (
+    <Card style={style}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={styles.rows}
+      >
+        {items.map((item) => (
+          <UploadRow
+            key={item.key}
+            item={item}
+            onRetry={retry}
+            onCancel={cancel}
+          />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { maxHeight: TALLEST, paddingRight: space.tiny },
+  thumbnail: {
+    width: size.target,
+    height: size.target,
+    borderRadius: radius.tile,
+  },
+});

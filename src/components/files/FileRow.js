@@ -1,0 +1,39 @@
+import { useT } from "../../assets/locales";
+import { shortenName } from "../../helpers/fileNames";
+import { IconButton } from "../Button";
+import { Row } from "../Row";
+import { FileTile } from "./FileTile";
+import { percentOf, ProgressBar } from "./ProgressBar";
+
+// While `download` is under way, its progress and Cancel take the place of `detail` and `after`.
+export function FileRow({ file: { name }, detail, download, after, ...props }) {
+  const t = useT();
+  const { progress, cancel } = download;
+  const isLoading = progress !== undefined;
+  const subtitle = isLoading
+    ? t("files.transfers.downloading", { percent: percentOf(progress) })
+    : detail;
+  return (
+    <Row
+      {...props}
+      title={shortenName(name, 30)}
+      subtitle={subtitle}
+      label={name + t("common.separator") + subtitle}
+      leading={<FileTile name={name} />}
+      after={
+        isLoading ? (
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={t("files.transfers.cancel", { name })}
+            onPress={cancel}
+          />
+        ) : (
+          after
+        )
+      }
+    >
+      {isLoading && <ProgressBar progress={progress} label={name} />}
+    </Row>
+  );
+}

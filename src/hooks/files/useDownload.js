@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { fileQuery } from "../../libs/files/queries";
+import { useCache, useConnection, useOnline } from "../useConnection";
+import { useToast } from "../useFeedback";
+import { useRecord } from "../useServerData";
+
+export const useFile = (id) => useRecord(fileQuery(useConnection(), id));
+
+// {progress} while it downloads, then {uri} or {error}; `open` hands the file to the system.
+export function useDownload(file) {
+  const connection = useConnection();
+  const cache = useCache();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { downloads } = connection.parts.files;
+  const state = useSyncExternalStore(downloads.subscribe, () =>
+    downloads.stateOf(file.id),
+  );
+
+  async function open() {
+    if (downloads.isLoading(file.id)) return;
+    try {
+      await downloads.load(file);
+      // A slow download must not throw a viewer over whatever the user has moved on to.
+      if (connection.cache === cache && navigation.isFocused())
+        await downloads.open(file);
+    } catch (error) {
+      toast.failure(error, "files");
+    }
+  }
+
+  return {
+    ...state,
+    open,
+    load: () => downloads.load(file).catch(() => {}),
+    cancel: () => downloads.cancel(file.id),
+  };
+}
+
+// Loads at once, and again when the connection returns.
+export function useImage(file) {
+  const download = useDownload(file);
+  const online = useOnline();
+  const load = useEffectEvent(download.load);
+  useEffect(() => void load(), [file.id, file.name, online]);
+  return download;
+}
