@@ -19,13 +19,14 @@ const WORDS = {
 export const formatClock = (minutes) =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
 
-export function formatShiftHours(shift, language) {
+// As read `daysLater` days after its date: a shift dated the 6th at 25:00 starts at 1:00 on the 7th.
+export function formatShiftHours(shift, language, daysLater = 0) {
   const { to, later } = WORDS[language];
   const { start, end } = shiftMinutes(shift);
-  const clock = (minutes, days) =>
-    days === 0
-      ? formatClock(minutes)
-      : later(formatClock(minutes - days * MINUTES_IN_DAY), days);
+  const clock = (minutes, days) => {
+    const time = formatClock(minutes - days * MINUTES_IN_DAY);
+    return days > daysLater ? later(time, days - daysLater) : time;
+  };
   return (
     clock(start, Math.floor(start / MINUTES_IN_DAY)) +
     to +

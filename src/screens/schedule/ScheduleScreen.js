@@ -1,12 +1,209 @@
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useT } from "../../assets/locales";
+import { size, space } from "../../assets/theme";
+import { IconButton } from "../../components/Button";
+import { CalendarHead } from "../../components/schedule/CalendarHead";
+import { gridMetrics } from "../../components/schedule/gridMetrics";
+import { GridStatus } from "../../components/schedule/GridStatus";
+import { Stepper } from "../../components/schedule/Stepper";
+import { TimeGrid } from "../../components/schedule/TimeGrid";
 import { Screen } from "../../components/Screen";
-import { EmptyState } from "../../components/States";
+import { Segments } from "../../components/Segments";
+import {
+  addDays,
+  deviceIsInJapanTime,
+  japanDate,
+  startOfWeek,
+} from "../../helpers/japanTime";
+import { useScheduleChoices, useWeek } from "../../hooks/schedule/useCalendar";
+import { useMe } from "../../hooks/useConnection";
+import { useMinute } from "../../hooks/useNow";
+import { EventsSheet } from "./EventsSheet";
+import { MonthSheet } from "./MonthSheet";
 
-export function ScheduleScreen() {
+function Choice({ name, values, ...segments }) {
   const t = useT();
   return (
-    <Screen tab title={t("schedule.title")}>
-      <EmptyState icon="calendar-outline" title={t("schedule.title")} />
+    <Segments
+      role="radio"
+      label={t(`schedule.${name}.label`)}
+      options={values.map((value) => ({
+        value,
+        title: t(`schedule.${name}.${value}`),
+      }))}
+      {...segments}
+    />
+  );
+}
+
+// Follows today, over midnight too, until another day is chosen. Pressing the open tab again goes back to today.
+function useChosenDate(navigation, today) {
+  const [choice, setChoice] = useState({ returns: 0 });
+  const goToToday = useCallback(
+    () => setChoice(({ returns }) => ({ returns: returns + 1 })),
+    [],
+  );
+  useEffect(
+    () =>
+      navigation.addListener(
+        "tabPress",
+        () => navigation.isFocused() && goToToday(),
+      ),
+    [navigation, goToToday],
+  );
+  const choose = (pick) =>
+    setChoice((old) => {
+      const date = pick(old.date ?? today);
+      return { ...old, date: date === today ? undefined : date };
+    });
+  return {
+    date: choice.date ?? today,
+    returns: choice.returns,
+    goToToday,
+    goTo: (date) => choose(() => date),
+    move: (days) => choose((date) => addDays(date, days)),
+  };
+}
+
+export function ScheduleScreen({ navigation }) {
+  const t = useT();
+  const me = useMe();
+  const now = useMinute();
+  const today = japanDate(now);
+  const { view, scope, firstWeekday, setView, setScope } = useScheduleChoices();
+  const { date, returns, goTo, goToToday, move } = useChosenDate(
+    navigation,
+    today,
+  );
+  const week = useWeek(startOfWeek(date, firstWeekday), date, scope);
+  const [choosingDate, setChoosingDate] = useState(false);
+  const [bundle, setBundle] = useState(null);
+
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = measuredWidth || Math.min(windowWidth, size.column);
+  const metrics = useMemo(
+    () => gridMetrics(view, width, fontScale),
+    [view, width, fontScale],
+  );
+  const { compact } = metrics;
+  const days = week.days.filter((day) => compact || day.date === date);
+  const step = (direction) => move(direction * (compact ? 7 : 1));
+
+  const openEvents = useCallback(
+    (events, day) =>
+      events.length === 1
+        ? navigation.navigate("Event", { id: events[0].id })
+        : setBundle({ events, date: day }),
+    [navigation],
+  );
+  const create = useCallback(
+    (slot) => navigation.navigate("EventForm", { slot }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      tab
+      plain
+      title={t("schedule.title")}
+      actions={
+        <IconButton
+          icon="add-circle"
+          color="accentText"
+          label={t("schedule.new")}
+          onPress={() => create({ date })}
+        />
+      }
+    >
+      <GestureHandlerRootView
+        style={styles.body}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setMeasuredWidth(layout.width)
+        }
+      >
+        <Stepper
+          date={date}
+          unit={view}
+          home={t("common.today")}
+          onHome={goToToday}
+          onStep={step}
+          onChoose={() => setChoosingDate(true)}
+        />
+        <View style={styles.choices}>
+          <Choice
+            name="views"
+            values={["day", "week"]}
+            value={view}
+            onChange={setView}
+            style={styles.views}
+          />
+          <Choice
+            name="scopes"
+            values={["mine", "all"]}
+            value={scope}
+            onChange={setScope}
+            style={styles.scopes}
+          />
+        </View>
+        <CalendarHead
+          {...{ days, date, today, me, compact }}
+          week={week.days}
+          onStepWeek={(direction) => move(direction * 7)}
+          onOpen={openEvents}
+          onDay={(day) => {
+            goTo(day);
+            if (compact) setView("day");
+          }}
+        />
+        <View style={styles.body}>
+          <TimeGrid
+            {...{ days, now, me, metrics }}
+            anchor={[returns, compact || [date, week.loaded]].join()}
+            onStep={step}
+            onRefresh={week.refresh}
+            onOpen={openEvents}
+            onSlot={create}
+          />
+          <GridStatus
+            week={week}
+            empty={days.every(({ events }) => events.length === 0)}
+            zone={!deviceIsInJapanTime(now) && t("common.japanTime")}
+          />
+        </View>
+      </GestureHandlerRootView>
+      <MonthSheet
+        {...{ date, today }}
+        visible={choosingDate}
+        onClose={() => setChoosingDate(false)}
+        onChoose={(day) => {
+          goTo(day);
+          setChoosingDate(false);
+        }}
+      />
+      {bundle && (
+        <EventsSheet
+          {...bundle}
+          me={me}
+          onAnswer={(event) => {
+            setBundle(null);
+            if (event) openEvents([event]);
+          }}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  choices: {
+    flexDirection: "row",
+    gap: space.small,
+    paddingHorizontal: space.medium,
+  },
+  views: { flex: 4 },
+  scopes: { flex: 5 },
+});

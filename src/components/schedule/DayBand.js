@@ -1,0 +1,102 @@
+import { StyleSheet, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { size, space, usePalette } from "../../assets/theme";
+import { holidayName } from "../../helpers/holidays";
+import { Tappable } from "../Tappable";
+import { GridText } from "./GridText";
+import { eventTone, shiftWords, spoken } from "./wording";
+
+const MOST_BARS = 2;
+
+function Bar({ text, tone, compact, lines = 1, style }) {
+  const { tones } = usePalette();
+  return (
+    <View
+      style={[
+        compact ? styles.compactBar : styles.bar,
+        { backgroundColor: tones[tone].fill },
+        style,
+      ]}
+    >
+      <GridText
+        bold
+        type={compact ? "tiny" : "tag"}
+        tone={tone}
+        numberOfLines={lines}
+      >
+        {text}
+      </GridText>
+    </View>
+  );
+}
+
+// Above one day's hours: its holiday, its shifts and the events that fill it.
+export function DayBand({ day, me, compact, onOpen }) {
+  const t = useT();
+  const { date, banner, shifts } = day;
+  const holiday = holidayName(date, t.language);
+  const shown = banner.slice(0, MOST_BARS);
+  return (
+    <View style={[styles.band, !compact && styles.wide]}>
+      {shifts.map((part) => {
+        const { name, hours } = shiftWords(t, part);
+        return (
+          <Bar
+            key={part.shift.id}
+            tone="teal"
+            compact={compact}
+            lines={compact ? 1 : 2}
+            text={compact ? name : `${name}  ${hours}`}
+          />
+        );
+      })}
+      {holiday && (
+        <GridText
+          bold
+          type={compact ? "tiny" : "tag"}
+          center={compact}
+          color="holiday"
+          numberOfLines={2}
+        >
+          {holiday}
+        </GridText>
+      )}
+      {banner.length > 0 && (
+        <Tappable
+          label={spoken(
+            t,
+            ...banner.map(({ title }) => title),
+            t("schedule.fields.allDay"),
+          )}
+          onPress={() => onOpen(banner, date)}
+          style={styles.events}
+        >
+          {shown.map((event) => (
+            <Bar
+              key={event.id}
+              text={event.title}
+              tone={eventTone(event, me)}
+              compact={compact}
+              lines={shown.length === 1 ? 2 : 1}
+              style={styles.event}
+            />
+          ))}
+          {banner.length > shown.length && (
+            <GridText center={compact} color="secondary">
+              {t("schedule.more", { count: banner.length - shown.length })}
+            </GridText>
+          )}
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { flex: 1, gap: 2, paddingHorizontal: 1, paddingBottom: 2 },
+  wide: { paddingRight: space.tiny },
+  bar: { paddingHorizontal: space.small, paddingVertical: 2, borderRadius: 6 },
+  compactBar: { padding: 2, borderRadius: 4 },
+  events: { minHeight: size.target, gap: 2 },
+  event: { flexGrow: 1, justifyContent: "center" },
+});

@@ -1,0 +1,84 @@
+import { View } from "react-native";
+import { useT } from "../../assets/locales";
+import { radius, size, themed } from "../../assets/theme";
+import { weekdayName } from "../../helpers/format";
+import { weekdayOf } from "../../helpers/japanTime";
+import { kindOfDay } from "../../rules/calendar";
+import { Tappable } from "../Tappable";
+import { GridText } from "./GridText";
+import { dayLabel, spoken } from "./wording";
+
+const MOST_DOTS = 3;
+const CIRCLE = 30;
+
+export function DayNumber({ date, today, faint }) {
+  const styles = useStyles();
+  const isToday = date === today;
+  const ink = faint ? "placeholder" : kindOfDay(date);
+  return (
+    <View style={[styles.circle, isToday && styles.today]}>
+      <GridText
+        type={faint ? "row" : "section"}
+        color={isToday ? "onFill" : ink}
+      >
+        {Number(date.slice(8))}
+      </GridText>
+    </View>
+  );
+}
+
+export const WeekdayName = ({ date }) => (
+  <GridText center color={kindOfDay(date) ?? "secondary"}>
+    {weekdayName(weekdayOf(date), useT().language)}
+  </GridText>
+);
+
+export function DayTile({ day, today, chosen, faint, named, onPress }) {
+  const styles = useStyles();
+  const t = useT();
+  const { date, events } = day;
+  return (
+    <Tappable
+      label={spoken(t, dayLabel(t, day), date === today && t("common.today"))}
+      aria-pressed={chosen}
+      accessibilityState={{ selected: chosen }}
+      onPress={() => onPress(date)}
+      style={[styles.tile, chosen && styles.chosen]}
+    >
+      {named && <WeekdayName date={date} />}
+      <DayNumber {...{ date, today, faint }} />
+      <View style={styles.dots}>
+        {events.slice(0, MOST_DOTS).map(({ id }) => (
+          <View key={id} style={styles.dot} />
+        ))}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  tile: {
+    flex: 1,
+    alignItems: "center",
+    gap: 2,
+    minHeight: size.target,
+    paddingVertical: 4,
+    borderRadius: radius.field,
+  },
+  chosen: { backgroundColor: palette.tones.soft.fill },
+  circle: {
+    minWidth: CIRCLE,
+    minHeight: CIRCLE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+  },
+  today: { backgroundColor: palette.accentFill },
+  dots: { flexDirection: "row", gap: 2, height: 4 },
+  dot: {
+    width: 4,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: palette.accent,
+  },
+}));

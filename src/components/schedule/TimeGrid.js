@@ -1,0 +1,142 @@
+import { memo, useEffect, useEffectEvent, useRef } from "react";
+import { ScrollView, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { radius, space, themed } from "../../assets/theme";
+import { japanDate, japanTime, minutesOfDay } from "../../helpers/japanTime";
+import { Refresher } from "../Refresher";
+import { DayColumn } from "./DayColumn";
+import { GUTTER, TIGHT_LINE } from "./gridMetrics";
+import { GridText } from "./GridText";
+import { Swipe } from "./Swipe";
+
+const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
+const WORKDAY_START = 8 * 60;
+const LEAD_IN = 30;
+const PAST_SHOWN = { day: 90, week: 7 * 60 };
+
+const HourLines = memo(function HourLines({ hourHeight }) {
+  const styles = useStyles();
+  return HOURS.map((hour) => (
+    <View
+      key={hour}
+      aria-hidden
+      style={[styles.hour, { top: hour * hourHeight }]}
+    >
+      <GridText allowFontScaling={false} color="secondary" style={styles.clock}>
+        {hour}
+      </GridText>
+    </View>
+  ));
+});
+
+function NowLine({ now, days, heightOf }) {
+  const styles = useStyles();
+  const index = days.findIndex(({ date }) => date === japanDate(now));
+  if (index < 0) return null;
+  const place = {
+    top: heightOf(minutesOfDay(japanTime(now))) - 1,
+    left: `${(index * 100) / days.length}%`,
+    width: `${100 / days.length}%`,
+  };
+  return (
+    <View testID="now-line" style={[styles.now, place]}>
+      <View style={styles.nowDot} />
+    </View>
+  );
+}
+
+function minuteToShow(days, now, compact) {
+  const minute = minutesOfDay(japanTime(now));
+  const showsToday = days.some(({ date }) => date === japanDate(now));
+  if (compact)
+    return showsToday
+      ? Math.max(Math.min(minute, WORKDAY_START), minute - PAST_SHOWN.week)
+      : WORKDAY_START;
+  if (showsToday) return minute - PAST_SHOWN.day;
+  const [{ timed, shifts }] = days;
+  const first = [...timed, ...shifts].find(({ start }) => start > 0);
+  return (first ?? timed[0])?.start ?? WORKDAY_START;
+}
+
+// Scrolls to the hours that matter whenever `anchor` changes, and otherwise stays where the user left it.
+export function TimeGrid({
+  days,
+  now,
+  anchor,
+  metrics,
+  onStep,
+  onRefresh,
+  ...column
+}) {
+  const styles = useStyles();
+  const t = useT();
+  const scroller = useRef(null);
+  const { heightOf, hourHeight, compact } = metrics;
+
+  function reveal() {
+    const y = heightOf(Math.max(0, minuteToShow(days, now, compact) - LEAD_IN));
+    scroller.current.scrollTo({ y, animated: false });
+  }
+
+  const revealAnchor = useEffectEvent(reveal);
+  useEffect(() => revealAnchor(), [anchor]);
+  // A phone ignores a scroll past content that it has not laid out yet.
+  const laidOutFor = useRef(null);
+  function onContentSizeChange() {
+    if (laidOutFor.current !== hourHeight) reveal();
+    laidOutFor.current = hourHeight;
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      role="group"
+      tabIndex={0}
+      aria-label={t("schedule.hours")}
+      refreshControl={<Refresher onRefresh={onRefresh} />}
+      onContentSizeChange={onContentSizeChange}
+      contentContainerStyle={styles.content}
+    >
+      <HourLines hourHeight={hourHeight} />
+      <View style={styles.gutter} />
+      <Swipe testID="time-grid" onStep={onStep}>
+        {days.map((day, index) => (
+          <DayColumn key={index} {...{ day, metrics }} {...column} />
+        ))}
+        <NowLine {...{ now, days, heightOf }} />
+      </Swipe>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  content: { flexDirection: "row" },
+  gutter: { width: GUTTER },
+  hour: {
+    position: "absolute",
+    left: GUTTER,
+    right: 0,
+    height: 1,
+    backgroundColor: palette.border,
+  },
+  clock: {
+    position: "absolute",
+    left: -GUTTER,
+    top: -TIGHT_LINE / 2,
+    width: GUTTER - 6,
+    textAlign: "right",
+  },
+  now: {
+    position: "absolute",
+    height: 2,
+    backgroundColor: palette.holiday,
+    pointerEvents: "none",
+  },
+  nowDot: {
+    top: -3,
+    width: space.small,
+    height: space.small,
+    borderRadius: radius.round,
+    backgroundColor: palette.holiday,
+  },
+}));

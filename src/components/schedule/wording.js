@@ -1,0 +1,44 @@
+import { formatDay } from "../../helpers/format";
+import { holidayName } from "../../helpers/holidays";
+import { isMyEvent } from "../../rules/events";
+import { formatClock, formatShiftHours } from "../../rules/scheduleWording";
+
+const NAMES_SHOWN = 3;
+
+export const spoken = (t, ...parts) =>
+  parts.filter(Boolean).join(t("common.separator"));
+
+export const dayLabel = (t, { date, events }) =>
+  spoken(
+    t,
+    formatDay(date, t.language, "heading"),
+    holidayName(date, t.language),
+    events.length > 0 && t("schedule.eventCount", { count: events.length }),
+  );
+
+export function nameList(t, people) {
+  const names = spoken(
+    t,
+    ...people.slice(0, NAMES_SHOWN).map(({ displayName }) => displayName),
+  );
+  const count = people.length - NAMES_SHOWN;
+  return count > 0 ? t("schedule.andOthers", { names, count }) : names;
+}
+
+// For one day's part of a shift. Its name comes from its note alone, never from its hours.
+export function shiftWords(t, { shift, carriedOver, daysLater, end }) {
+  return carriedOver
+    ? {
+        name: t("schedule.morningAfter"),
+        hours: t("schedule.shiftUntil", { time: formatClock(end) }),
+      }
+    : {
+        name: shift.note || t("schedule.shift"),
+        hours: formatShiftHours(shift, t.language, daysLater),
+      };
+}
+
+export function eventTone(event, me) {
+  if (event.attendeeIds.length === 0) return "blue";
+  return isMyEvent(me, event) ? "accent" : "neutral";
+}

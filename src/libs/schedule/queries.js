@@ -1,0 +1,73 @@
+import { listEvents, readEvent } from "../../api/events.js";
+import { listShifts } from "../../api/shifts.js";
+import {
+  addDays,
+  addMonths,
+  startOfMonth,
+  startOfWeek,
+} from "../../helpers/japanTime.js";
+import { spanOfDays, touches } from "../../rules/events.js";
+import { SHIFT_REACH_DAYS } from "../../rules/shifts.js";
+
+const WEEKS = ["event", "week"];
+
+// Sunday to Sunday, so that one query serves a week whichever day the user starts it on.
+const spanAround = (monday) =>
+  spanOfDays(addDays(monday, -1), addDays(monday, 6));
+
+// `weekStart` is a Monday or a Sunday.
+export function weekQuery({ request }, weekStart) {
+  const monday = startOfWeek(addDays(weekStart, 1));
+  return {
+    queryKey: [...WEEKS, monday],
+    queryFn: () => listEvents(request, spanAround(monday)),
+  };
+}
+
+export const eventQuery = ({ request }, id) => ({
+  queryKey: ["event", "one", id],
+  queryFn: () => readEvent(request, id),
+});
+
+// The month of `date` and a margin, so that one query serves any week that touches the month.
+export function shiftsQuery({ request }, date) {
+  const month = startOfMonth(date);
+  return {
+    queryKey: ["shift", "month", month],
+    queryFn: () =>
+      listShifts(
+        request,
+        addDays(month, -6 - SHIFT_REACH_DAYS),
+        addDays(addMonths(month, 1), 5),
+      ),
+  };
+}
+
+export function findListedEvent(client, id) {
+  const queries = client.getQueryCache();
+  return [
+    ...queries.findAll({ queryKey: WEEKS }),
+    ...queries.findAll({ queryKey: ["dashboard"] }),
+  ]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state: { data } }) => data?.events?.items ?? data ?? [])
+    .find((event) => event.id === id);
+}
+
+function replaceInWeeks(client, id, replacements) {
+  for (const [queryKey, events] of client.getQueriesData({ queryKey: WEEKS })) {
+    if (!events) continue;
+    const week = spanAround(queryKey.at(-1));
+    const others = events.filter((event) => event.id !== id);
+    const added = replacements.filter((event) => touches(event, week));
+    if (added.length > 0 || others.length < events.length)
+      client.setQueryData(queryKey, [...others, ...added]);
+  }
+}
+
+export function storeEvent(client, event) {
+  replaceInWeeks(client, event.id, [event]);
+  client.setQueryData(["event", "one", event.id], event);
+}
+
+export const forgetEvent = (client, id) => replaceInWeeks(client, id, []);

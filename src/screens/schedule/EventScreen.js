@@ -1,0 +1,156 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { space } from "../../assets/theme";
+import { Button } from "../../components/Button";
+import { Card, RowGroup, Section } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Row, Wrap } from "../../components/Row";
+import { Screen, ScrollBody } from "../../components/Screen";
+import { Loaded } from "../../components/States";
+import { Text } from "../../components/Text";
+import { Avatar, Tile } from "../../components/Tile";
+import { deviceIsInJapanTime } from "../../helpers/japanTime";
+import { useDeleteEvent, useEvent } from "../../hooks/schedule/useEvents";
+import { useMe } from "../../hooks/useConnection";
+import { useToday } from "../../hooks/useNow";
+import { usePeople } from "../../hooks/usePeople";
+import { mayChangeEvent } from "../../rules/events";
+import { formatEventTime } from "../../rules/scheduleWording";
+
+const ATTENDEES_SHOWN = 8;
+
+const Fact = ({ icon, text, ...style }) => (
+  <View style={styles.fact}>
+    <Icon name={icon} size={20} color="accent" />
+    <Text selectable type="row" {...style} style={styles.factText}>
+      {text}
+    </Text>
+  </View>
+);
+
+function Attendees({ ids, people }) {
+  const t = useT();
+  const [showsAll, setShowsAll] = useState(false);
+  const count = ids.length;
+  const shown = showsAll ? ids : ids.slice(0, ATTENDEES_SHOWN);
+  return (
+    <Section
+      title={t(
+        count > 0 ? "schedule.attendeeCount" : "schedule.fields.attendees",
+        { count },
+      )}
+    >
+      <RowGroup>
+        {count === 0 && (
+          <Row
+            title={t("schedule.everyone")}
+            leading={<Tile round tone="blue" icon="people-outline" />}
+          />
+        )}
+        {shown.map(people.find).map((person) => (
+          <Row
+            key={person.id}
+            title={
+              person.id === people.myId
+                ? t("common.people.me", { name: person.displayName })
+                : person.displayName
+            }
+            subtitle={person.departmentName}
+            leading={<Avatar person={person} />}
+          />
+        ))}
+        {shown.length < count && (
+          <Button
+            kind="link"
+            title={t("schedule.showAllAttendees", { count })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function EventScreen({ navigation, route }) {
+  const t = useT();
+  const me = useMe();
+  const today = useToday();
+  const people = usePeople();
+  const { id } = route.params;
+  const record = useEvent(id);
+  const deletion = useDeleteEvent(navigation.goBack);
+  const mayChange = record.data && mayChangeEvent(me, record.data);
+
+  const whenOf = (event) =>
+    formatEventTime(event, t.language, { today }) +
+    (deviceIsInJapanTime(event.startAt) ? "" : ` ${t("common.japanTime")}`);
+
+  return (
+    <Screen
+      title={t("schedule.event")}
+      footer={
+        mayChange && (
+          <Button
+            icon="create-outline"
+            title={t("common.edit")}
+            onPress={() => navigation.navigate("EventForm", { id })}
+          />
+        )
+      }
+    >
+      <Loaded record={record}>
+        {(event) => (
+          <ScrollBody onRefresh={record.refresh}>
+            <Card padded style={styles.facts}>
+              <Text selectable type="large" role="heading" aria-level={2}>
+                {event.title}
+              </Text>
+              <Fact bold icon="time-outline" text={whenOf(event)} />
+              {event.place ? (
+                <Fact icon="location-outline" text={event.place} />
+              ) : null}
+              <Fact
+                icon="person-outline"
+                color="secondary"
+                text={`${t("schedule.fields.creator")} ${people.find(event.createdBy).displayName}`}
+              />
+            </Card>
+            <Attendees ids={event.attendeeIds} people={people} />
+            <Wrap>
+              <Button
+                kind="secondary"
+                icon="copy-outline"
+                title={t("schedule.duplicate")}
+                onPress={() => navigation.navigate("EventForm", { copyOf: id })}
+                style={styles.action}
+              />
+              {mayChange && (
+                <Button
+                  kind="dangerOutline"
+                  icon="trash-outline"
+                  title={t("common.delete")}
+                  busy={deletion.busy}
+                  onPress={() => deletion.remove(event)}
+                  style={styles.action}
+                />
+              )}
+            </Wrap>
+            {!mayChange && (
+              <Text type="meta" color="secondary" center>
+                {t("schedule.readOnly")}
+              </Text>
+            )}
+          </ScrollBody>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.medium },
+  fact: { flexDirection: "row", gap: space.small, alignItems: "center" },
+  factText: { flex: 1 },
+  action: { flexGrow: 1, flexBasis: 136 },
+});
