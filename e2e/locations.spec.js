@@ -1,0 +1,139 @@
+import { expect, SAKURA, test, YAMATO } from "./fixtures.js";
+
+async function taskAt(standIn, code, title) {
+  return (await standIn.signIn(code, "both")).post("/tasks", {
+    title,
+    dueDate: "2020-01-01",
+  });
+}
+
+test("acceptance 9: switching shows one location's data and needs no new sign-in", async ({
+  phone,
+  standIn,
+}) => {
+  await taskAt(standIn, "sakura", "介護の用件");
+  await taskAt(standIn, "yamato", "建設の用件");
+  await phone.signIn("sakura", "both");
+  await expect(phone.text("介護の用件")).toBeVisible();
+  await phone.addLocation("yamato", "both");
+  await expect(phone.text("建設の用件")).toBeVisible();
+  expect(await phone.page.content()).not.toContain("介護の用件");
+
+  await phone.goOffline();
+  await phone.switchTo(SAKURA);
+  await expect(phone.text("介護の用件")).toBeVisible();
+  await expect(phone.text("Offline")).toBeVisible();
+  expect(await phone.page.content()).not.toContain("建設の用件");
+  await phone.press("Switch location");
+  await expect(
+    phone.button(new RegExp(`^${YAMATO}.*Signed in.*Counts unavailable`)),
+  ).toBeVisible();
+});
+
+test("code entry names what is wrong, and saved codes open without a signal", async ({
+  phone,
+  standIn,
+}) => {
+  await phone.enterCode("さくら");
+  await expect(phone.text(/3 to 20 letters/)).toBeVisible();
+  expect(await standIn.requests()).toEqual([]);
+  await phone.signIn("sakura", "both");
+  await phone.press("Switch location");
+  await phone.press("Add location");
+  await phone.enterCode("ｙａｍａｔｏ");
+  await phone.press("Change location");
+
+  await phone.goOffline();
+  await phone.enterCode("hajime");
+  await expect(phone.text(/^Could not connect/)).toBeVisible();
+  await expect(phone.button(/^サンプル/)).toHaveText([
+    /yamato · Signed out/,
+    /sakura · Signed in/,
+  ]);
+  await phone.press(new RegExp(`^${SAKURA}`));
+  await expect(phone.tab("Home")).toBeVisible();
+});
+
+test("each sign-in error has its own message", async ({ phone, standIn }) => {
+  await phone.enterCode("sakura");
+  await phone.enterPassword("sakura", "nobody");
+  await expect(phone.text("The email or password is incorrect.")).toBeVisible();
+  await phone.enterPassword("sakura", "inactive");
+  await expect(phone.text(/^This account is inactive/)).toBeVisible();
+  await phone.enterPassword("yamato", "staff");
+  await expect(phone.text(/not a member of this location/)).toBeVisible();
+  await standIn.control("faults", {
+    path: "/auth/login",
+    status: 429,
+    error: "too_many_attempts",
+  });
+  await phone.press("Sign in");
+  await expect(phone.text(/^Too many attempts/)).toBeVisible();
+  await phone.press("Show password");
+  await expect(phone.field("Password")).toHaveJSProperty("type", "text");
+});
+
+test("a link switches location, survives expiry and a restart, and Back leads Home", async ({
+  phone,
+  standIn,
+}) => {
+  const task = await taskAt(standIn, "sakura", "リンク先の用件");
+  await phone.signIn("sakura", "both");
+  await phone.addLocation("yamato", "both");
+  await phone.page.goto("about:blank");
+  await standIn.control("expire", {
+    tokens: "refresh",
+    locationCode: "sakura",
+  });
+  await phone.page.goto(`/open/sakura/task/${task.id}`);
+  await expect(phone.text(/^Your session has expired/)).toBeVisible();
+  await phone.restart();
+  await expect(phone.field("Email")).toHaveValue("both@sample.example");
+  await phone.enterPassword("sakura", "both");
+  await expect(phone.text("リンク先の用件")).toBeVisible();
+  await phone.press("Back");
+  await expect(phone.role("heading", "Home")).toBeVisible();
+  await expect(phone.text(SAKURA)).toBeVisible();
+});
+
+test("a link to an unsaved code asks first, and a missing target says so", async ({
+  phone,
+  standIn,
+}) => {
+  await phone.page.goto(
+    "/open/yamato/task/00000000-0000-4000-8000-000000000000",
+  );
+  await expect(phone.text("Add the location “yamato”?")).toBeVisible();
+  expect(await standIn.requests()).toEqual([]);
+  await phone.press("Add");
+  await phone.enterPassword("yamato", "staff");
+  await expect(phone.text("No longer available")).toBeVisible();
+});
+
+test("signing out with unsent work says how much, and works offline", async ({
+  phone,
+  standIn,
+}) => {
+  await taskAt(standIn, "sakura", "未送信になる用件");
+  await phone.signIn("sakura", "both");
+  await expect(phone.text("未送信になる用件")).toBeVisible();
+  await phone.goOffline();
+  await phone.press(/^Mark as done/);
+  await phone.openFromMore("Sign out");
+  await expect(phone.text(/^1 message, change or draft/)).toBeVisible();
+  await phone.press("Sign out");
+  await expect(phone.button("Sign in")).toBeVisible();
+  expect(
+    await phone.page.evaluate(() => JSON.stringify(localStorage)),
+  ).not.toContain("未送信になる用件");
+});
+
+test("a second tab waits until the first is closed", async ({ phone }) => {
+  await phone.signIn("demo");
+  const second = await phone.context.newPage();
+  await second.goto("/");
+  await expect(second.getByText("Open in another tab")).toBeVisible();
+  await phone.page.close();
+  await second.getByRole("button", { name: "Leave demo" }).click();
+  await expect(second.getByLabel("Location code")).toBeVisible();
+});
