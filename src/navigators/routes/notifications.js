@@ -1,1 +1,3 @@
-export default {};
+import { NotificationsScreen } from "../../screens/notifications/NotificationsScreen";
+
+export default { Notifications: () => NotificationsScreen };

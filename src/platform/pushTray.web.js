@@ -1,0 +1,3 @@
+import { createBannerTray } from "./pushBanners";
+
+export const tray = createBannerTray();

@@ -1,0 +1,2 @@
+export * from "react-native-notify-kit/jest-mock";
+export { default } from "react-native-notify-kit/jest-mock";
