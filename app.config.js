@@ -1,9 +1,18 @@
 import { readFileSync } from "node:fs";
+import { findFirebaseFiles } from "./scripts/firebaseFiles.cjs";
 
 const { version } = JSON.parse(readFileSync("package.json", "utf8"));
 const APP_ID = process.env.APP_ID ?? "example.businesscloud.client";
 const IMAGES = "./src/assets/images";
 const FONTS = "@expo-google-fonts/biz-udpgothic";
+
+const firebaseFiles = findFirebaseFiles(".");
+
+const FIREBASE_PLUGINS = [
+  "@react-native-firebase/app",
+  "@react-native-firebase/crashlytics",
+  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+];
 
 const PERMISSION_TEXTS = {
   ja: {
@@ -27,6 +36,8 @@ const NEEDLESS_PERMISSIONS = [
   "ACCESS_WIFI_STATE",
   "RECORD_AUDIO",
   "SYSTEM_ALERT_WINDOW",
+  "SCHEDULE_EXACT_ALARM",
+  "ACCESS_NOTIFICATION_POLICY",
 ];
 
 export default {
@@ -44,11 +55,13 @@ export default {
   ),
   ios: {
     bundleIdentifier: APP_ID,
+    googleServicesFile: firebaseFiles?.ios,
     supportsTablet: true,
     infoPlist: { CFBundleDevelopmentRegion: "ja" },
   },
   android: {
     package: APP_ID,
+    googleServicesFile: firebaseFiles?.android,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: `${IMAGES}/glyph.png`,
@@ -60,6 +73,7 @@ export default {
     ),
   },
   web: { favicon: `${IMAGES}/mark.png`, output: "single" },
+  extra: { crashReports: Boolean(firebaseFiles) },
   plugins: [
     [
       "expo-font",
@@ -93,5 +107,16 @@ export default {
       },
     ],
     "@react-native-community/datetimepicker",
+    [
+      "react-native-notify-kit",
+      {
+        android: {
+          icons: [
+            { name: "alert_glyph", path: `${IMAGES}/alert.png`, type: "small" },
+          ],
+        },
+      },
+    ],
+    ...(firebaseFiles ? FIREBASE_PLUGINS : []),
   ],
 };
