@@ -5,6 +5,7 @@ import { ROOT, run } from "./setUp.js";
 const FOLDERS = [
   "stand-in",
   "scripts",
+  "soak",
   "src/helpers",
   "src/rules",
   "src/api",

@@ -26,7 +26,8 @@ function answerError(error, request, reply) {
     return reply
       .code(error.statusCode)
       .send({ error: error.statusCode === 413 ? "too_large" : "bad_request" });
-  console.error(error);
+  // A request cut off by a shutdown or by its caller has not failed on its own.
+  if (!request.raw.socket.destroyed) console.error(error);
   return reply.code(500).send({ error: "server_error" });
 }
 
