@@ -85,7 +85,7 @@ export default [
       "dist/",
       "android/",
       "ios/",
-      ".expo/",
+      "**/.expo/",
       "test-results/",
       "bench/out/",
     ],

@@ -36,13 +36,18 @@ async function controlSignal(context) {
 }
 
 // One browser context stands for one phone. Finders take the accessible name: a whole string, or a pattern.
-export async function openPhone(browser, url, options = {}) {
+export async function openPhone(
+  browser,
+  url,
+  { steadySignal, ...options } = {},
+) {
   const context = await browser.newContext({
     ...PHONE,
     baseURL: url,
     ...options,
   });
-  const setSignal = await controlSignal(context);
+  // Controlling the signal passes every frame through the test, which a benchmark must not.
+  const setSignal = steadySignal ? null : await controlSignal(context);
   const page = await context.newPage();
   const problems = [];
   page.on("pageerror", (error) => problems.push(error.stack));

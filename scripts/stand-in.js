@@ -1,5 +1,4 @@
 import { install } from "./setUp.js";
 
 install();
-const { runStandIn } = await import("../stand-in/command.js");
-await runStandIn(process.argv.slice(2));
+await import("./try-out.js");

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useCallback, useEffect, useEffectEvent } from "react";
 import { useSelector } from "react-redux";
 import { useT } from "../../assets/locales";
 import { onUrl, takeLaunchUrl } from "../../platform/links";
@@ -10,8 +10,13 @@ import { useToast } from "../useFeedback";
 export function useFollowLink() {
   const workspace = useWorkspace();
   const toast = useToast();
-  return (link) =>
-    workspace.follow(link).catch((error) => toast.failure(error, "locations"));
+  return useCallback(
+    (link) =>
+      workspace
+        .follow(link)
+        .catch((error) => toast.failure(error, "locations")),
+    [workspace, toast],
+  );
 }
 
 export function useIncomingUrls() {
