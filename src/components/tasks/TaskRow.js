@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { size, space } from "../../assets/theme";
-import { formatNearbyDay } from "../../helpers/format";
+import { formatDay, formatNearbyDay } from "../../helpers/format";
 import { isOverdue } from "../../rules/tasks";
 import { IconButton } from "../Button";
 import { Icon } from "../Icon";
@@ -13,17 +13,21 @@ import { STATUS_LOOKS, STATUS_MOVES } from "./statusLooks";
 
 function DueDate({ task, today }) {
   const t = useT();
-  const date = formatNearbyDay(task.dueDate, t.language, today);
+  const style = task.dueDate.startsWith(today.slice(0, 4))
+    ? "compact"
+    : "numeric";
   if (isOverdue(task, today))
     return (
       <Text type="tag" color="danger">
-        {t("tasks.overdue", { date })}
+        {t("tasks.overdue", {
+          date: formatDay(task.dueDate, t.language, style),
+        })}
       </Text>
     );
   const urgent = task.dueDate === today && task.status !== "done";
   return (
     <Text type="meta" bold={urgent} color={urgent ? "accentText" : "secondary"}>
-      {date}
+      {formatNearbyDay(task.dueDate, t.language, today)}
     </Text>
   );
 }

@@ -70,6 +70,16 @@ export const findListedTask = (client, id) =>
     ].map((tasks) => tasks.find((task) => task.id === id)),
   );
 
+export function myOpenTasks(client) {
+  const tasks = ["todo", "doing"]
+    .map((status) =>
+      client.getQueryData(taskListKey({ status, scope: "mine" })),
+    )
+    .filter(Boolean)
+    .flatMap(rowsOf);
+  return [...new Map(tasks.map((task) => [task.id, task])).values()];
+}
+
 const WIDER_SCOPES = {
   created: ["created", "mine", "all"],
   mine: ["mine", "all"],

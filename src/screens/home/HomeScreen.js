@@ -1,89 +1,140 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useDeferredValue, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { space } from "../../assets/theme";
-import { RowGroup, Section } from "../../components/Card";
+import { IconButton } from "../../components/Button";
 import { Hero } from "../../components/Hero";
-import { Row } from "../../components/Row";
+import { Figures } from "../../components/home/Figures";
+import { Invitation } from "../../components/home/Invitation";
+import { ShiftPanel } from "../../components/home/ShiftPanel";
+import { StaleNotice } from "../../components/PagedList";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Loaded } from "../../components/States";
-import { TaskRow } from "../../components/tasks/TaskRow";
 import { Text } from "../../components/Text";
-import { formatDay } from "../../helpers/format";
-import { inJapan } from "../../helpers/japanTime";
-import { useDashboard } from "../../hooks/home/useDashboard";
-import { useHomeTasks } from "../../hooks/home/useHomeTasks";
-import { useSetTaskStatus } from "../../hooks/tasks/useTaskStatus";
+import { formatDay, formatTime } from "../../helpers/format";
+import { deviceIsInJapanTime, japanDate } from "../../helpers/japanTime";
+import { useHome } from "../../hooks/home/useHome";
 import { useMe } from "../../hooks/useConnection";
-import { useMinute, useToday } from "../../hooks/useNow";
+import { useMinute } from "../../hooks/useNow";
+import { partOfDay } from "../../rules/home";
+import { upcomingShifts } from "../../rules/shifts";
+import { OpenTasks, TodaysEvents, WaitingApprovals } from "./HomeSections";
 
-function partOfDay(now) {
-  const hour = inJapan(now).hour();
-  if (hour < 4 || hour >= 17) return "evening";
-  return hour < 11 ? "morning" : "day";
-}
+const FIGURES = {
+  notifications: { icon: "notifications-outline", tone: "soft" },
+  events: { icon: "calendar-outline", tone: "blue" },
+  tasks: { icon: "checkbox-outline", tone: "success" },
+  approvals: { icon: "document-text-outline", tone: "warning" },
+};
 
-function OpenTasks({ preview, today, navigation }) {
+function Greeting({ shifts = [], now, today, navigation }) {
   const t = useT();
-  const { items } = useHomeTasks(preview, today);
-  const setStatus = useSetTaskStatus();
+  const me = useMe();
+  const [next] = upcomingShifts(shifts, now);
   return (
-    <Section
-      title={t("home.openTasks")}
+    <Hero
       action={{
-        title: t("common.seeAll"),
-        onPress: () => navigation.navigate("Tasks"),
+        title: t("tasks.new"),
+        onPress: () => navigation.navigate("TaskForm"),
       }}
     >
-      <RowGroup inset={false}>
-        {items.length === 0 && (
-          <Row color="secondary" title={t("home.noTasks")} />
-        )}
-        {items.map((task) => (
-          <TaskRow
-            mixed
-            key={task.id}
-            task={task}
-            today={today}
-            onStatus={setStatus}
-            onOpen={({ id }) => navigation.navigate("Task", { id })}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+      <Text type="label" color="onFill">
+        {formatDay(today, t.language, "heading")}
+        {!deviceIsInJapanTime(now) &&
+          ` ${formatTime(now)} ${t("common.japanTime")}`}
+      </Text>
+      <Text type="large" color="onFill">
+        {t(`home.greeting.${partOfDay(now)}`, { name: me.displayName })}
+      </Text>
+      {next && (
+        <ShiftPanel
+          {...{ ...next, now, today }}
+          onPress={() => navigation.navigate("WorkSchedule")}
+        />
+      )}
+    </Hero>
+  );
+}
+
+function Sections({ home: { events, tasks, approvals }, open, ...day }) {
+  // Approvals start below the fold, so the first paint does not wait for them.
+  const painted = useDeferredValue(true, false);
+  const { navigation } = day;
+  if (events.total + tasks.total + approvals.total === 0 && !events.unsure)
+    return (
+      <Invitation
+        onNewTask={() => navigation.navigate("TaskForm")}
+        onNewEvent={() => navigation.navigate("EventForm")}
+      />
+    );
+  return (
+    <>
+      <TodaysEvents {...day} events={events} onSeeAll={open.events} />
+      <OpenTasks {...day} tasks={tasks} onSeeAll={open.tasks} />
+      {painted && approvals.total > 0 && (
+        <WaitingApprovals
+          {...day}
+          approvals={approvals}
+          onSeeAll={open.approvals}
+        />
+      )}
+    </>
   );
 }
 
 export function HomeScreen({ navigation }) {
   const t = useT();
-  const me = useMe();
   const now = useMinute();
-  const today = useToday();
-  const dashboard = useDashboard();
+  const today = japanDate(now);
+  const record = useHome(today, now);
+  const scroller = useRef(null);
+  useScrollToTop(scroller);
+
+  const { data } = record;
+  const day = { now, today, navigation };
+  const open = {
+    notifications: () => navigation.navigate("Notifications"),
+    events: () => navigation.navigate("Schedule"),
+    tasks: () => navigation.navigate("Tasks"),
+    approvals: () => navigation.navigate("Approvals", { show: "toApprove" }),
+  };
+  const counts = {
+    notifications: data?.unreadNotifications,
+    events: data?.events.unsure ? undefined : data?.events.total,
+    tasks: data?.tasks.total,
+    approvals: data?.approvals.total,
+  };
+  const figures = Object.entries(FIGURES).map(([kind, look]) => ({
+    ...look,
+    name: t(`home.${kind}.name`),
+    title: t(`home.${kind}.short`),
+    count: counts[kind],
+    onPress: open[kind],
+  }));
+
   return (
-    <Screen tab title={t("home.title")}>
-      <ScrollBody flush onRefresh={dashboard.refresh}>
-        <Hero
-          action={{
-            title: t("tasks.new"),
-            onPress: () => navigation.navigate("TaskForm"),
-          }}
-        >
-          <Text type="label" color="onFill">
-            {formatDay(today, t.language, "heading")}
-          </Text>
-          <Text type="large" color="onFill">
-            {t(`home.greeting.${partOfDay(now)}`, { name: me.displayName })}
-          </Text>
-        </Hero>
+    <Screen
+      tab
+      title={t("home.title")}
+      actions={
+        <IconButton
+          icon="notifications-outline"
+          label={t("home.bell")}
+          count={counts.notifications}
+          onPress={open.notifications}
+        />
+      }
+    >
+      <ScrollBody flush ref={scroller} onRefresh={record.refresh}>
+        <Greeting {...day} shifts={data?.shifts.items} />
         <View style={styles.sections}>
-          <Loaded record={dashboard}>
-            {({ tasks }) => (
-              <OpenTasks
-                preview={tasks}
-                today={today}
-                navigation={navigation}
-              />
-            )}
+          <Figures figures={figures} />
+          {data && (
+            <StaleNotice error={record.error} onRetry={record.refresh} />
+          )}
+          <Loaded record={record}>
+            {(home) => <Sections {...day} home={home} open={open} />}
           </Loaded>
         </View>
       </ScrollBody>
@@ -92,5 +143,5 @@ export function HomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { padding: space.gutter, gap: space.section },
+  sections: { padding: space.gutter, paddingBottom: 0, gap: space.medium },
 });

@@ -1,12 +1,11 @@
 import { useCallback, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useT } from "../../assets/locales";
 import { space } from "../../assets/theme";
 import { Chip } from "../../components/Chip";
 import { Notice } from "../../components/Notice";
 import { ListControls, PagedList } from "../../components/PagedList";
-import { Wrap } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { TaskCard } from "../../components/tasks/TaskCard";
@@ -115,7 +114,13 @@ export function TasksScreen({ navigation }) {
             count: lists[value].total,
           }))}
         />
-        <Wrap style={styles.scopes}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scopes}
+          contentContainerStyle={styles.chips}
+        >
           {TASK_SCOPES.map((value) => (
             <Chip
               key={value}
@@ -124,7 +129,7 @@ export function TasksScreen({ navigation }) {
               onPress={() => setScope(value)}
             />
           ))}
-        </Wrap>
+        </ScrollView>
         {list.partial && list.error && (
           <Notice tone="warning" text={t("tasks.onlySaved")} />
         )}
@@ -141,6 +146,7 @@ export function TasksScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  scopes: { marginVertical: -space.tiny },
+  scopes: { marginVertical: -space.tiny, marginHorizontal: -space.gutter },
+  chips: { gap: space.small, paddingHorizontal: space.gutter },
   heading: { paddingTop: space.tiny, paddingLeft: space.tiny },
 });
