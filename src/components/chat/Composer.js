@@ -5,10 +5,11 @@ import { radius, size, space, themed, typeScale } from "../../assets/theme";
 import { MESSAGE_LIMIT } from "../../rules/chat";
 import { IconButton } from "../Button";
 import { Field } from "../Field";
+import { AttachmentTray } from "../files/AttachmentTray";
 import { BareInput, Counter, lengthNear } from "../TextField";
 
 // `composer` is what useComposer returns. The field is uncontrolled, and ordinary typing renders nothing.
-export function Composer({ composer, onAttach, onSent }) {
+export function Composer({ composer, onSent }) {
   const styles = useStyles();
   const t = useT();
   const input = useRef(null);
@@ -21,6 +22,7 @@ export function Composer({ composer, onAttach, onSent }) {
   const [length, setLength] = useState(() =>
     lengthNear(MESSAGE_LIMIT, field.text),
   );
+  const { attachments } = composer;
   const tooLong = length > MESSAGE_LIMIT;
 
   function track(next) {
@@ -32,11 +34,13 @@ export function Composer({ composer, onAttach, onSent }) {
   // The draft stays on disk until the outbox has the message, and the text comes back if it could not take it.
   async function send() {
     const written = text.current;
+    if (attachments.ready) attachments.start();
+    onSent();
     if (!written.trim()) return;
     const queued = composer.send(written.trim());
     input.current.clear();
+    input.current.focus();
     track("");
-    onSent();
     if (!(await queued)) {
       track(written + text.current);
       setField(({ key }) => ({ key: key + 1, text: text.current }));
@@ -50,12 +54,13 @@ export function Composer({ composer, onAttach, onSent }) {
       limit={MESSAGE_LIMIT}
       aside={length > 0 && <Counter length={length} limit={MESSAGE_LIMIT} />}
     >
+      <AttachmentTray attachments={attachments} style={styles.tray} />
       <View style={styles.bar}>
         <IconButton
           icon="add"
           color="accentText"
           label={t("chat.attach")}
-          onPress={onAttach}
+          onPress={attachments.choose}
         />
         <View style={styles.box}>
           <BareInput
@@ -77,7 +82,7 @@ export function Composer({ composer, onAttach, onSent }) {
           icon="arrow-up"
           color="onFill"
           label={t("chat.send")}
-          disabled={blank || tooLong}
+          disabled={(blank && !attachments.ready) || tooLong}
           onPress={send}
           style={styles.send}
         />
@@ -87,6 +92,7 @@ export function Composer({ composer, onAttach, onSent }) {
 }
 
 const useStyles = themed((palette) => ({
+  tray: { marginBottom: space.small },
   bar: {
     flexDirection: "row",
     alignItems: "flex-end",

@@ -148,7 +148,11 @@ export const MessageRow = memo(function MessageRow({
         )}
         <View style={[styles.content, mine && styles.ownContent]}>
           {message.attachmentFileId ? (
-            <Attachment fileId={message.attachmentFileId} />
+            <Attachment
+              fileId={message.attachmentFileId}
+              onLongPress={showOptions}
+              style={styles.attachment}
+            />
           ) : null}
           {message.body ? (
             <Pressable
@@ -219,6 +223,7 @@ const useStyles = themed((palette) => ({
   sent: own(palette.accentFill),
   waiting: own(palette.tones.accent.fill),
   refused: own(palette.tones.danger.fill),
+  attachment: { minWidth: 200 },
   link: { textDecorationLine: "underline" },
   stamp: {
     minWidth: size.target,

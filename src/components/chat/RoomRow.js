@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   line: { flexDirection: "row", alignItems: "center", gap: space.tiny },
   title: { flexShrink: 1 },
-  time: { marginLeft: "auto", paddingLeft: space.tiny },
+  time: { flexShrink: 0, marginLeft: "auto", paddingLeft: space.tiny },
   preview: { flex: 1 },
 });

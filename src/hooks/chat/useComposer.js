@@ -8,6 +8,7 @@ import {
 } from "../../libs/chat/conversation";
 import { copyText } from "../../platform/clipboard";
 import { openOutside } from "../../platform/links";
+import { useAttachments } from "../files/useAttachments";
 import { useConnection, useOutboxEntries } from "../useConnection";
 import { useDraftKeeper } from "../useDraft";
 import { useAsk, useToast } from "../useFeedback";
@@ -16,7 +17,13 @@ export function useComposer(roomId) {
   const { outbox, drafts } = useConnection();
   const toast = useToast();
   const keep = useDraftKeeper(DRAFT_PREFIX + roomId);
+  const attachments = useAttachments(`room:${roomId}`, {
+    purpose: "chat",
+    onUploaded: ({ id }) =>
+      outbox.add(MESSAGE, { roomId, body: "", attachmentFileId: id }),
+  });
   return {
+    attachments,
     readDraft: () => drafts.get(DRAFT_PREFIX + roomId) ?? "",
     keepDraft: (text) => keep(text.trim() ? text : undefined),
     // Resolves to whether the message is safely in the outbox.

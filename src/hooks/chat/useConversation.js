@@ -8,6 +8,7 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
+import { isGone } from "../../libs/cache";
 import {
   conversationOf,
   firstUnreadOf,
@@ -50,11 +51,9 @@ function useOlderPages(roomId) {
   // However far back someone read, the room next opens with one page.
   useEffect(
     () => () => {
-      client.setQueryData(timelineKey(roomId), (timeline) =>
-        timeline && client.getQueryState(timelineKey(roomId)).error === null
-          ? latestPageOf(timeline)
-          : undefined,
-      );
+      const { data, error } = client.getQueryState(timelineKey(roomId)) ?? {};
+      if (data && !isGone(error))
+        client.setQueryData(timelineKey(roomId), latestPageOf(data));
     },
     [client, roomId],
   );

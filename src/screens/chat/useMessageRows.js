@@ -6,8 +6,7 @@ import { useMessageActions, useOpenLink } from "../../hooks/chat/useComposer";
 import { useToday } from "../../hooks/useNow";
 import { usePeople } from "../../hooks/usePeople";
 import { isReadBy } from "../../rules/chat";
-
-const Attachment = () => null;
+import { Attachment } from "../files/Attachment";
 
 // The wiring that every list of bubbles shares: how to draw a row, and the sheet that a row opens.
 export function useMessageRows({ data: room, reads, gone }, highlightedId) {
