@@ -1,1 +1,4 @@
-export default {};
+import { NoteScreen } from "../../screens/notes/NoteScreen";
+import { NotesScreen } from "../../screens/notes/NotesScreen";
+
+export default { Notes: () => NotesScreen, Note: () => NoteScreen };

@@ -1,0 +1,71 @@
+import { listNotes, readNote } from "../../api/notes.js";
+import { BRIEF_LENGTH } from "../../rules/notes.js";
+import { pagedQuery } from "../cache.js";
+
+const PAGES_PREFETCHED = 2;
+const LONG_NOTES_PREFETCHED = 10;
+
+export const noteListQuery = ({ request }, q = "") =>
+  pagedQuery(["note", "list", q ? { q } : {}], (cursor) =>
+    listNotes(request, { q: q || undefined, cursor }),
+  );
+
+export const noteQuery = ({ request }, id) => ({
+  queryKey: ["note", "one", id],
+  queryFn: () => readNote(request, id),
+});
+
+const rowsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
+
+export const newerOf = (a, b) =>
+  !a || (b && b.updatedAt > a.updatedAt) ? b : a;
+
+export const newestFirst = (a, b) =>
+  Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
+
+// A short note is whole in the list, so it opens with no request of its own.
+export const listedNote = (client, id) =>
+  client
+    .getQueriesData({ queryKey: ["note", "list"] })
+    .flatMap(([, data]) => rowsOf(data))
+    .filter((note) => note.id === id && !note.partial)
+    .reduce(newerOf, undefined);
+
+export async function prefetchNotes(connection, client) {
+  const list = await client.fetchInfiniteQuery({
+    ...noteListQuery(connection),
+    pages: PAGES_PREFETCHED,
+  });
+  const long = rowsOf(list).filter(({ partial }) => partial);
+  for (const { id, updatedAt } of long.slice(0, LONG_NOTES_PREFETCHED)) {
+    const query = noteQuery(connection, id);
+    if (connection.cache?.client !== client) return;
+    if (client.getQueryData(query.queryKey)?.updatedAt !== updatedAt)
+      await client.prefetchQuery({ ...query, staleTime: 0 });
+  }
+}
+
+const brief = (note) => ({
+  ...note,
+  body: note.body.slice(0, BRIEF_LENGTH),
+  partial: note.body.length > BRIEF_LENGTH,
+});
+
+export function cacheNote(connection, client, note) {
+  const { queryKey } = noteQuery(connection, note.id);
+  if (note.deleted) client.removeQueries({ queryKey });
+  else client.setQueryData(queryKey, (cached) => newerOf(note, cached));
+  client.setQueryData(noteListQuery(connection).queryKey, (data) => {
+    if (!data) return undefined;
+    const listed = rowsOf(data).find(({ id }) => id === note.id);
+    const row = note.deleted ? [] : [newerOf(brief(note), listed)];
+    const pages = data.pages.map((page, index) => ({
+      ...page,
+      items: [
+        ...(index === 0 ? row : []),
+        ...page.items.filter(({ id }) => id !== note.id),
+      ].sort(newestFirst),
+    }));
+    return { ...data, pages };
+  });
+}
