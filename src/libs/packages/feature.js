@@ -1,1 +1,4 @@
-export default { name: "packages" };
+export default {
+  name: "packages",
+  wipe: (device) => device.webSessions.clear(),
+};
