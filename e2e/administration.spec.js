@@ -1,0 +1,63 @@
+import { expect, test } from "./fixtures.js";
+
+test("a deactivated user's open app loses access at once and says why", async ({
+  phone,
+  newPhone,
+}) => {
+  const staff = await (await newPhone()).signIn("sakura", "staff");
+  await phone.signIn("sakura", "admin");
+  await phone.openFromMore("Users");
+  await phone.field("Search").fill("ＳＴＡＦＦ");
+  await expect(phone.button(/^仮屋 美咲/)).toBeHidden();
+  await phone.press(/^試野 健 staff@sakura.example Staff 1階ユニット/);
+  await phone.press("Deactivate");
+  await expect(phone.text(/No applications are waiting/)).toBeVisible();
+  await phone.press("Deactivate");
+
+  await expect(staff.text(/^This account is inactive/)).toBeVisible();
+  await expect(staff.tab("Home")).toBeHidden();
+  await phone.press("Back");
+  await expect(phone.button(/^試野 健.*Inactive/)).toBeVisible();
+  await phone.press("Back");
+  await phone.press("Operation log");
+  await expect(
+    phone.text("見本 和子 deactivated user “試野 健”"),
+  ).toBeVisible();
+});
+
+test("a department leads to its members, and the question counts what waits", async ({
+  phone,
+  standIn,
+}) => {
+  const admin = await standIn.signIn("demo");
+  const { items } = await admin.get("/users");
+  const details = await Promise.all(
+    items.map(({ id }) => admin.get(`/users/${id}`)),
+  );
+  const approver = details.find(
+    (user) => user.waitingApplications > 0 && user.id !== admin.user.id,
+  );
+  await phone.signIn("demo");
+  await phone.openFromMore("Departments");
+  await phone.press(new RegExp(`^${approver.departmentName}`));
+  await phone.button(new RegExp(`^${approver.displayName}`)).waitFor();
+  await expect(phone.button(/^模範 さくら/)).toBeHidden();
+  await phone.press(new RegExp(`^${approver.displayName}`));
+  await phone.press("Deactivate");
+  await expect(
+    phone.text(new RegExp(`${approver.waitingApplications} application`)),
+  ).toBeVisible();
+});
+
+test("administration is hidden from others, also behind a link", async ({
+  phone,
+  standIn,
+}) => {
+  const { user } = await standIn.signIn("sakura", "admin");
+  await phone.signIn("sakura", "staff");
+  await phone.tab("More").click();
+  await phone.button("Notes").waitFor();
+  await expect(phone.button(/^(Users|Departments|Operation log)/)).toBeHidden();
+  await phone.page.goto(`/open/sakura/user/${user.id}`);
+  await expect(phone.text("For administrators only")).toBeVisible();
+});
