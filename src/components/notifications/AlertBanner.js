@@ -13,7 +13,7 @@ export function AlertBanner({ banner, onOpen, onDismiss }) {
       <View role="alert" style={styles.banner}>
         <KindTile kind={banner.alert.kind} />
         <View style={styles.words}>
-          <Text type="meta" color="secondary" numberOfLines={1}>
+          <Text type="meta" color="secondary" numberOfLines={2}>
             {banner.title}
           </Text>
           <Text type="label">{banner.body}</Text>
