@@ -6,6 +6,8 @@ export const en = {
   mine: "My applications",
   filters: { waiting: "Waiting", decided: "Decided by me", all: "All" },
   searchHint: "Search by name, type or content",
+  endSearch: "Close search",
+  chooseType: "Choose a type",
   statuses: {
     draft: "Draft",
     pending: "Pending",
@@ -19,7 +21,6 @@ export const en = {
   fileCount: { one: "1 file", other: "%{count} files" },
   yes: "Yes",
   no: "No",
-  details: "Details",
   attachments: "Attachments",
   history: "Approval history",
   chain: "Who will approve",
@@ -123,6 +124,8 @@ export const ja = {
   mine: "自分の申請",
   filters: { waiting: "未処理", decided: "処理済み", all: "すべて" },
   searchHint: "名前・種類・内容で検索",
+  endSearch: "検索を閉じる",
+  chooseType: "申請の種類を選択",
   statuses: {
     draft: "下書き",
     pending: "申請中",
@@ -136,7 +139,6 @@ export const ja = {
   fileCount: { one: "添付1件", other: "添付%{count}件" },
   yes: "はい",
   no: "いいえ",
-  details: "申請内容",
   attachments: "添付ファイル",
   history: "承認履歴",
   chain: "承認ルート",

@@ -1,0 +1,65 @@
+import { useT } from "../../assets/locales";
+import { radius, space, themed } from "../../assets/theme";
+import { COMMENT_LIMIT } from "../../rules/applications";
+import { Dialog } from "../Dialog";
+import { Notice } from "../Notice";
+import { TextField } from "../TextField";
+import { Facts } from "./Facts";
+
+export function DecisionDialog({
+  decision,
+  application,
+  applicant,
+  location,
+  comment,
+  problem,
+  onComment,
+  ...dialog
+}) {
+  const styles = useStyles();
+  const t = useT();
+  const rejecting = decision === "reject";
+  return (
+    <Dialog
+      {...dialog}
+      danger={rejecting}
+      icon={rejecting ? "close-circle-outline" : "checkmark-circle-outline"}
+      title={t(`approvals.questions.${decision}`)}
+    >
+      <Facts
+        style={styles.facts}
+        facts={[
+          { label: t("approvals.applicant"), text: applicant.displayName },
+          { label: t("approvals.type"), text: application.typeName },
+          { label: t("approvals.location"), text: location.name },
+        ]}
+      />
+      <TextField
+        multiline
+        module="approvals"
+        required={rejecting}
+        label={t("approvals.comment")}
+        placeholder={t(`approvals.commentHints.${decision}`)}
+        limit={COMMENT_LIMIT}
+        defaultValue={comment}
+        error={
+          problem.comment === "required" ? "reason_required" : problem.comment
+        }
+        onChangeText={onComment}
+      />
+      <Notice
+        text={
+          problem.failure && t.error(problem.failure, { module: "approvals" })
+        }
+      />
+    </Dialog>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  facts: {
+    padding: space.medium,
+    borderRadius: radius.field,
+    backgroundColor: palette.filled,
+  },
+}));

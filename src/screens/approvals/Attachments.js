@@ -1,0 +1,2 @@
+export const renderFile = () => null;
+export const FileField = () => null;
