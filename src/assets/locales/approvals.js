@@ -48,6 +48,8 @@ export const en = {
   type: "Type",
   location: "Location",
   choose: "Choose",
+  attach: "Attach",
+  attachTo: "Attach: %{label}",
   clear: "Clear %{label}",
   webOnly: "This can be entered only on the web.",
   keptComment: "Your comment has not been sent",
@@ -98,7 +100,7 @@ export const en = {
     draft_gone:
       "This draft was submitted or deleted elsewhere. What you typed is kept; sending it makes a new application.",
     unanswered:
-      "No answer came. The result will show when the connection is back, and what you typed is kept.",
+      "No answer came. What you typed is kept, and trying again will not send it twice.",
     form_changed: "The form has been changed. Please check it and try again.",
     reason_required: "Enter a comment to reject.",
     no_approvers:
@@ -110,6 +112,8 @@ export const en = {
     invalid_option: "Choose one of the options.",
     choice_required: "This is required.",
     too_many_files: "Attach %{limit} files or fewer.",
+    unknown_file:
+      "An attachment is no longer available. Remove it and attach it again.",
     uploading: "Wait for the uploads to finish, or remove them.",
     web_only:
       "This required field can be entered only on the web. Save a draft and finish it there.",
@@ -166,6 +170,8 @@ export const ja = {
   type: "申請の種類",
   location: "事業所",
   choose: "選択してください",
+  attach: "添付する",
+  attachTo: "添付する: %{label}",
   clear: "%{label}をクリア",
   webOnly: "この項目はWeb版でのみ入力できます。",
   keptComment: "未送信のコメント",
@@ -215,7 +221,7 @@ export const ja = {
     draft_gone:
       "この下書きは別の端末で申請または削除されました。入力内容は残っており、送信すると新しい申請になります。",
     unanswered:
-      "応答がありませんでした。接続が戻ると結果が表示されます。入力内容は残っています。",
+      "応答がありませんでした。入力内容は残っています。もう一度送信しても二重にはなりません。",
     form_changed:
       "申請フォームが変更されました。内容を確認して、もう一度お試しください。",
     reason_required: "却下理由を入力してください。",
@@ -228,6 +234,8 @@ export const ja = {
     invalid_option: "選択肢から選んでください。",
     choice_required: "この項目は必須です。",
     too_many_files: "添付できるファイルは%{limit}件までです。",
+    unknown_file:
+      "添付ファイルが見つかりません。削除して、もう一度添付してください。",
     uploading: "アップロードの完了を待つか、取り消してください。",
     web_only:
       "この必須項目はWeb版でのみ入力できます。下書き保存して、Web版で申請してください。",

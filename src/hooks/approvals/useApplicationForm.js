@@ -1,4 +1,9 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import { useT } from "../../assets/locales";
 import { openForm } from "../../libs/approvals/form";
 import { chainProblem } from "../../rules/applications";
@@ -16,7 +21,7 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
   const [form] = useState(() =>
     openForm(connection, { ...draft, typeId: type.id }),
   );
-  const [values, setValues] = useState(form.values);
+  const values = useSyncExternalStore(connection.drafts.subscribe, form.values);
   const [restarts, setRestarts] = useState(0);
   const [problem, setProblem] = useState({});
   const write = useApplicationWrite({
@@ -31,12 +36,14 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
   });
   useEffect(() => () => sayIfKept(), []);
 
-  function set(name, value) {
+  // `change` is a value, or a function of the present one.
+  function set(name, change) {
+    const value =
+      typeof change === "function" ? change(form.values()[name]) : change;
     onEdit();
     form
       .set({ [name]: value })
       .catch(({ code }) => setProblem({ failure: code }));
-    setValues(form.values());
     if (problem.errors?.[name]) {
       const { [name]: mended, ...errors } = problem.errors;
       setProblem(Object.keys(errors).length > 0 ? { ...problem, errors } : {});
@@ -69,6 +76,7 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
   }
 
   return {
+    name: form.name,
     values,
     errors: problem.errors ?? {},
     failure: problem.failure,
@@ -82,7 +90,6 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
     refuse: (failure) => setProblem({ failure }),
     startOver() {
       form.discard().catch(toast.failure);
-      setValues(form.values());
       setProblem({});
       setRestarts(restarts + 1);
     },

@@ -24,31 +24,34 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
   const { drafts, device } = connection;
   let id = firstId;
   const name = () => formDraftName({ id, typeId });
-  const kept = drafts.get(name());
   let saved = values;
-  let typed = kept?.values ?? values;
-  let attempt = kept?.attempt;
 
-  const isUnsaved = () => Boolean(attempt) || !sameValues(typed, saved);
-  const keep = () =>
+  // Read from the store each time, since an upload can finish after its screen has closed and another has opened.
+  const kept = () => drafts.get(name());
+  const typed = () => kept()?.values ?? saved;
+
+  const keep = (next, attempt) =>
     drafts.set(
       name(),
-      isUnsaved() ? { id, typeId, values: typed, attempt } : undefined,
+      attempt || !sameValues(next, saved)
+        ? { id, typeId, values: next, attempt }
+        : undefined,
     );
-  // A full disk has been reported while typing, and must not stop the words from reaching the server.
-  const tryToKeep = () => keep().catch(() => {});
 
-  async function become(nextId, nextSaved) {
-    const previous = name();
-    [id, saved, attempt] = [nextId, nextSaved, undefined];
-    await tryToKeep();
-    if (previous !== name()) await drafts.remove(previous).catch(() => {});
+  async function become(nextId, nextSaved, attempt) {
+    const [previous, words] = [name(), typed()];
+    [id, saved] = [nextId, nextSaved];
+    // A full disk has been reported while typing, and must not stop the words from reaching the server.
+    await Promise.allSettled([
+      keep(words, attempt),
+      previous !== name() && drafts.remove(previous),
+    ]);
   }
 
   // A create whose reply was lost is repeated unchanged, so it never makes a second draft.
   async function create(sent) {
-    attempt ??= { key: device.newId(), values: sent };
-    await tryToKeep();
+    const attempt = kept()?.attempt ?? { key: device.newId(), values: sent };
+    await become(undefined, saved, attempt);
     try {
       const draft = await createApplication(
         connection.requestOnce(attempt.key),
@@ -78,30 +81,25 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
   }
 
   async function send(sent, submitting) {
-    const asSent = typed;
-    const isNew = !id && !attempt;
+    const asSent = typed();
+    const isNew = !id && !kept()?.attempt;
     let application;
     if (!id) application = await create(sent);
     if (!isNew) application = await change(sent);
     await become(id, asSent);
     if (!submitting || application.status !== "draft") return application;
     const submitted = await submit(connection.request, id);
-    await become(id, typed);
+    await become(id, typed());
     return submitted;
   }
 
   return {
-    restored: Boolean(kept),
-    values: () => typed,
-    isUnsaved,
-    set(changes) {
-      typed = { ...typed, ...changes };
-      return keep();
-    },
-    discard() {
-      [typed, attempt] = [saved, undefined];
-      return keep();
-    },
+    name: name(),
+    restored: Boolean(kept()),
+    values: typed,
+    isUnsaved: () => Boolean(kept()),
+    set: (changes) => keep({ ...typed(), ...changes }, kept()?.attempt),
+    discard: () => drafts.remove(name()),
     send,
   };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { Keyboard, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { ButtonPair } from "../../components/approvals/ButtonPair";
@@ -15,7 +15,7 @@ import { useDraftDeletion } from "../../hooks/approvals/useOwnActions";
 import { useAsk, useToast } from "../../hooks/useFeedback";
 import { usePeople } from "../../hooks/usePeople";
 import { ATTACHMENTS } from "../../rules/applicationValues";
-import { FileField } from "./Attachments";
+import { FileField } from "./FileField";
 
 const wording = (t, code) => code && t.error(code, { module: "approvals" });
 
@@ -38,7 +38,9 @@ function Form({ type, draft, onEdit, navigation }) {
   const people = usePeople();
   const scroller = useRef(null);
   const tops = useRef({});
-  const [uploading, setUploading] = useState({});
+  const trays = useRef({});
+  const cancelUploads = () =>
+    Object.values(trays.current).forEach((tray) => tray?.cancelAll());
   const showMine = () =>
     navigation.popTo("Tabs", { screen: "Approvals", params: { show: "mine" } });
   const form = useApplicationForm({
@@ -55,7 +57,7 @@ function Form({ type, draft, onEdit, navigation }) {
 
   async function send(submitting) {
     Keyboard.dismiss();
-    if (Object.values(uploading).includes(true))
+    if (Object.values(trays.current).some((tray) => tray?.unfinished))
       return form.refuse("uploading");
     const errors = await form.send(submitting);
     const first = fields.find(({ name }) => errors?.[name]);
@@ -78,7 +80,9 @@ function Form({ type, draft, onEdit, navigation }) {
       message: t("common.leave.message"),
       action: t("common.discard"),
     };
-    if (await ask({ danger: true, ...question })) form.startOver();
+    if (!(await ask({ danger: true, ...question }))) return;
+    cancelUploads();
+    form.startOver();
   }
 
   function renderField(field) {
@@ -99,9 +103,8 @@ function Form({ type, draft, onEdit, navigation }) {
         {field.type === "file" ? (
           <FileField
             {...props}
-            onUploading={(busy) =>
-              setUploading((all) => ({ ...all, [name]: busy }))
-            }
+            formName={form.name}
+            ref={(tray) => void (trays.current[name] = tray)}
           />
         ) : (
           <FormField {...props} onChoose={choose} />
@@ -113,7 +116,17 @@ function Form({ type, draft, onEdit, navigation }) {
   return (
     <Screen
       title={type.name}
-      actions={draft.id && <DeleteDraft id={draft.id} onDeleted={showMine} />}
+      actions={
+        draft.id && (
+          <DeleteDraft
+            id={draft.id}
+            onDeleted={() => {
+              cancelUploads();
+              showMine();
+            }}
+          />
+        )
+      }
       footer={
         <>
           <Notice text={wording(t, form.failure)} />

@@ -23,7 +23,9 @@ import { useToast } from "../../hooks/useFeedback";
 import { useToday } from "../../hooks/useNow";
 import { usePeople } from "../../hooks/usePeople";
 import { chainProblem, may } from "../../rules/applications";
-import { renderFile } from "./Attachments";
+import { Attachment } from "../files/Attachment";
+
+const renderFile = (fileId) => <Attachment key={fileId} fileId={fileId} />;
 
 function useButtons(application, decision, navigation) {
   const t = useT();

@@ -1,2 +1,0 @@
-export const renderFile = () => null;
-export const FileField = () => null;
