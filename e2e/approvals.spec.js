@@ -158,7 +158,7 @@ test("offline, an application that was only listed can be read and nothing is qu
   await approvalsOf(phone, "approver");
   await expect(phone.button(EXPENSE_CARD)).toBeVisible();
   await phone.goOffline();
-  await expect(phone.text("Offline")).toBeVisible();
+  await expect(phone.text("Offline").last()).toBeVisible();
   await phone.press(EXPENSE_CARD);
   await expect(phone.text("Your turn")).toBeVisible();
   await phone.press("Approve");

@@ -84,7 +84,7 @@ export function FormField({ field, value, error, onChange, onChoose }) {
     return (
       <Field {...frame} hint={t("approvals.webOnly")}>
         <Text type="row" color="secondary">
-          {valueText(t, field, value) || t("common.notSet")}
+          {valueText(t, field, value) || t("approvals.blank")}
         </Text>
       </Field>
     );

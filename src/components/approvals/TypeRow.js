@@ -1,6 +1,6 @@
 import { useT } from "../../assets/locales";
 import { Pill } from "../Pill";
-import { Row } from "../Row";
+import { Row, Wrap } from "../Row";
 import { Tile } from "../Tile";
 
 export function TypeRow({ type, findPerson, unsaved, onPress }) {
@@ -15,8 +15,13 @@ export function TypeRow({ type, findPerson, unsaved, onPress }) {
       leading={
         <Tile icon={unsaved ? "create-outline" : "document-text-outline"} />
       }
-      trailing={unsaved && <Pill tone="blue" text={t("approvals.unsaved")} />}
       onPress={onPress}
-    />
+    >
+      {unsaved && (
+        <Wrap>
+          <Pill tone="blue" text={t("approvals.unsaved")} />
+        </Wrap>
+      )}
+    </Row>
   );
 }

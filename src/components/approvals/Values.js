@@ -16,7 +16,7 @@ function Value({ field, value, renderFile }) {
       type={text && field.type === "number" ? "large" : "row"}
       color={text ? "text" : "placeholder"}
     >
-      {text || t("common.notSet")}
+      {text || t("approvals.blank")}
     </Text>
   );
 }

@@ -17,6 +17,7 @@ import {
   useUnsavedForms,
 } from "../../hooks/approvals/useApplications";
 import { useDashboard } from "../../hooks/home/useDashboard";
+import { useMe } from "../../hooks/useConnection";
 import { useToday } from "../../hooks/useNow";
 import { usePeople } from "../../hooks/usePeople";
 import { APPLICATION_STATUSES } from "../../rules/applications";
@@ -99,8 +100,12 @@ function Applications({ box, status, q, navigation }) {
 // `route.params.show` ("toApprove" or "mine") lets another screen choose the side that opens.
 export function ApprovalsScreen({ navigation, route: { params } }) {
   const t = useT();
+  const { role } = useMe();
   const waiting = useDashboard().data?.approvals.total;
-  const [chosen, setChosen] = useState({ side: "toApprove", index: 0 });
+  const [chosen, setChosen] = useState({
+    side: role === "staff" && !waiting ? "mine" : "toApprove",
+    index: 0,
+  });
   const [search, setSearch] = useState(null);
   const { side, index } =
     params?.show && chosen.params !== params

@@ -26,7 +26,7 @@ test("an approver rejects with a comment, then saves and deletes a draft", async
 
   await press("Back");
   await press("New application");
-  await press(/^経費精算.*→/);
+  await press(/経費精算.*→/);
   await type("金額", "￥９８０");
   await press("Save draft");
   await press(/Draft.*980円/);
