@@ -7,6 +7,7 @@ import {
 } from "expo-image-picker";
 import { extensionOf, splitName } from "../helpers/fileNames";
 
+const MOST_PHOTOS = 30;
 const JPEG_QUALITY = 0.82;
 // "compatible" asks iOS for JPEG in place of HEIC, which most PCs cannot open.
 const PHOTOS = {
@@ -20,8 +21,8 @@ function photoOf({ uri, file, fileName }) {
   const name =
     fileName && extension
       ? `${splitName(fileName).stem}.${extension}`
-      : (fileName ?? (extension && extension !== "jpg" && `IMG.${extension}`));
-  return { uri, file, name, mime: file?.type, isPhoto: true };
+      : fileName;
+  return { uri, file, name, extension, mime: file?.type, isPhoto: true };
 }
 
 const SOURCES = {
@@ -42,6 +43,7 @@ const SOURCES = {
     const { assets } = await launchImageLibraryAsync({
       ...PHOTOS,
       allowsMultipleSelection: multiple,
+      selectionLimit: MOST_PHOTOS,
       orderedSelection: true,
     });
     return assets?.map(photoOf);

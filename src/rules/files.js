@@ -5,6 +5,7 @@ import {
   NAME_BYTES,
   safeName,
 } from "../helpers/fileNames.js";
+import { searchKey, searchMatcher } from "../helpers/search.js";
 import { countBytes } from "../helpers/typedInput.js";
 import { id, instant } from "./fields.js";
 import { isAdmin } from "./people.js";
@@ -71,6 +72,7 @@ export const folderRecord = v.looseObject({
   createdBy: v.nullish(id),
 });
 
+export const isShared = (file) => file.purpose === "drive";
 export const mayChangeFile = (user, file) => file.ownerId === user.id;
 export const mayChangeFolder = (user, folder) =>
   isAdmin(user) || folder.createdBy === user.id;
@@ -115,3 +117,40 @@ export function pathTo(folders, folderId) {
     path.unshift(folder);
   return path;
 }
+
+// Every folder under its parent, with how deep it lies.
+export function folderTree(folders) {
+  const children = new Map();
+  for (const folder of folders) {
+    if (!children.has(folder.parentId)) children.set(folder.parentId, []);
+    children.get(folder.parentId).push(folder);
+  }
+  const under = (parentId, depth) =>
+    (children.get(parentId) ?? []).flatMap((folder) => [
+      { ...folder, depth },
+      ...under(folder.id, depth + 1),
+    ]);
+  return under(null, 0);
+}
+
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
+const ORDERS = {
+  name: (a, b) => compare(searchKey(a.name), searchKey(b.name)),
+  newest: (a, b) => compare(b.createdAt, a.createdAt),
+  largest: (a, b) => b.sizeBytes - a.sizeBytes,
+};
+
+// What the server would list, for the folders and for files already on the device.
+function selectIn(records, parentOf, { folderId = null, q, sort }) {
+  const matches = searchMatcher(q ?? "");
+  return records
+    .filter((each) => (q ? matches(each.name) : parentOf(each) === folderId))
+    .sort(ORDERS[sort]);
+}
+
+export const selectFolders = (folders, filter) =>
+  selectIn(folders, ({ parentId }) => parentId, { ...filter, sort: "name" });
+
+export const selectFiles = (files, filter) =>
+  selectIn(files.filter(isShared), ({ folderId }) => folderId, filter);

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
-import { mimeOf } from "../../src/rules/files.js";
+import { isShared, mimeOf } from "../../src/rules/files.js";
 import { invalid } from "../core/refusal.js";
 import { storedPath } from "./storage.js";
 
@@ -30,7 +30,7 @@ const someModule = (question, context, file) =>
   context.service.modules.some((module) => module[question]?.(context, file));
 
 export const mayRead = (context, file) =>
-  file.purpose === "drive" ||
+  isShared(file) ||
   file.ownerId === context.user.id ||
   someModule("mayReadFile", context, file);
 

@@ -6,6 +6,7 @@ import {
   FILE_SORTS,
   fileChanges,
   fileRecord,
+  isShared,
   mayChangeFile,
   mimeOf,
   newUpload,
@@ -16,8 +17,6 @@ import { requireFolder } from "./folders.js";
 import { receiveUpload, sendBytes, storedPath } from "./storage.js";
 
 const ORDERS = { name: "searchKey", newest: "createdAt", largest: "sizeBytes" };
-
-const isShared = (file) => file.purpose === "drive";
 
 // An attachment's name is as private as its message or application.
 const logged = (action) => (file) =>

@@ -1,3 +1,4 @@
+import { demo } from "./demo.js";
 import { fileRoutes } from "./files.js";
 import { folderRoutes } from "./folders.js";
 import { setUp } from "./storage.js";
@@ -20,5 +21,6 @@ export default {
      CREATE TABLE uploads (userId TEXT NOT NULL, key TEXT NOT NULL, fileId TEXT, PRIMARY KEY (userId, key));`,
   ],
   setUp,
+  demo,
   routes: [...folderRoutes, ...fileRoutes],
 };

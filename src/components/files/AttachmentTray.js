@@ -1,6 +1,6 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView } from "react-native";
 import { useT } from "../../assets/locales";
-import { radius, size, space } from "../../assets/theme";
+import { radius, size, space, themed } from "../../assets/theme";
 import { formatSize, shortenName } from "../../helpers/fileNames";
 import { isImage } from "../../rules/files";
 import { IconButton } from "../Button";
@@ -26,6 +26,7 @@ function statusOf({ state, progress, error, size: bytes }, t) {
 
 function UploadRow({ item, onRetry, onCancel }) {
   const t = useT();
+  const styles = useStyles();
   const { key, name, state } = item;
   const isMoving = ["waiting", "sending"].includes(state);
   return (
@@ -79,15 +80,25 @@ export function AttachmentTray({
   attachments: { items, retry, cancel },
   style,
 }) {
+  const t = useT();
+  const styles = useStyles();
   if (items.length === 0) return null;
+  // What went wrong comes first, so that it is never out of sight.
+  const rows = [
+    ...items.filter(({ error }) => error),
+    ...items.filter(({ error }) => !error),
+  ];
   return (
-    <Card style={style}>
+    <Card style={[styles.tray, style]}>
+      <Text type="tag" tone="soft" style={styles.heading}>
+        {t("files.transfers.unsent", { count: items.length })}
+      </Text>
       <ScrollView
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         style={styles.rows}
       >
-        {items.map((item) => (
+        {rows.map((item) => (
           <UploadRow
             key={item.key}
             item={item}
@@ -100,11 +111,17 @@ export function AttachmentTray({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((palette) => ({
+  tray: { borderColor: palette.tones.accent.fill },
+  heading: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.tiny,
+    backgroundColor: palette.tones.soft.fill,
+  },
   rows: { maxHeight: TALLEST, paddingRight: space.tiny },
   thumbnail: {
     width: size.target,
     height: size.target,
     borderRadius: radius.tile,
   },
-});
+}));

@@ -2,11 +2,19 @@ import { useT } from "../../assets/locales";
 import { shortenName } from "../../helpers/fileNames";
 import { IconButton } from "../Button";
 import { Row } from "../Row";
+import { Text } from "../Text";
 import { FileTile } from "./FileTile";
 import { percentOf, ProgressBar } from "./ProgressBar";
 
 // While `download` is under way, its progress and Cancel take the place of `detail` and `after`.
-export function FileRow({ file: { name }, detail, download, after, ...props }) {
+export function FileRow({
+  file: { name },
+  detail,
+  place,
+  download,
+  after,
+  ...props
+}) {
   const t = useT();
   const { progress, cancel } = download;
   const isLoading = progress !== undefined;
@@ -18,7 +26,9 @@ export function FileRow({ file: { name }, detail, download, after, ...props }) {
       {...props}
       title={shortenName(name, 30)}
       subtitle={subtitle}
-      label={name + t("common.separator") + subtitle}
+      label={[name, subtitle, place]
+        .filter(Boolean)
+        .join(t("common.separator"))}
       leading={<FileTile name={name} />}
       after={
         isLoading ? (
@@ -33,6 +43,11 @@ export function FileRow({ file: { name }, detail, download, after, ...props }) {
         )
       }
     >
+      {place && (
+        <Text type="meta" color="accentText" numberOfLines={1}>
+          {place}
+        </Text>
+      )}
       {isLoading && <ProgressBar progress={progress} label={name} />}
     </Row>
   );

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
-import { fileQuery } from "../../libs/files/queries";
+import { fileQuery, rememberFile } from "../../libs/files/queries";
 import { useCache, useConnection, useOnline } from "../useConnection";
 import { useToast } from "../useFeedback";
 import { useRecord } from "../useServerData";
 
 export const useFile = (id) => useRecord(fileQuery(useConnection(), id));
 
-// {progress} while it downloads, then {uri} or {error}; `open` hands the file to the system.
+// {progress} while it downloads, then {uri} or {error}; `open` hands the file to the system, and `view` shows its screen.
 export function useDownload(file) {
   const connection = useConnection();
   const cache = useCache();
@@ -20,6 +20,7 @@ export function useDownload(file) {
 
   async function open() {
     if (downloads.isLoading(file.id)) return;
+    rememberFile(cache.client, file);
     try {
       await downloads.load(file);
       // A slow download must not throw a viewer over whatever the user has moved on to.
@@ -30,9 +31,15 @@ export function useDownload(file) {
     }
   }
 
+  function view() {
+    rememberFile(cache.client, file);
+    navigation.navigate("File", { id: file.id });
+  }
+
   return {
     ...state,
     open,
+    view,
     load: () => downloads.load(file).catch(() => {}),
     cancel: () => downloads.cancel(file.id),
   };

@@ -5,6 +5,8 @@ import { formatRecency } from "../../helpers/format";
 import { useToday } from "../useNow";
 import { usePeople } from "../usePeople";
 
+const unbroken = (text) => text.replaceAll(" ", "\u00A0");
+
 export function useFileDetail() {
   const { language } = useT();
   const today = useToday();
@@ -15,7 +17,9 @@ export function useFileDetail() {
         formatSize(file.sizeBytes),
         find(file.ownerId).displayName,
         formatRecency(file.createdAt, language, today),
-      ].join(" · "),
+      ]
+        .map(unbroken)
+        .join(" · "),
     [find, language, today],
   );
 }

@@ -66,6 +66,7 @@ export function createDownloads(connection) {
     subscribe: changes.subscribe,
     stateOf: (id) => states.get(id) ?? UNTOUCHED,
     load,
+    isKept: shelf.has,
     isLoading: (id) => running.has(id),
     cancel: (id) => running.get(id)?.stop.abort(),
     async open(file) {

@@ -1,7 +1,14 @@
 import { createAbandoned } from "./abandoned.js";
 import { createDownloads } from "./downloads.js";
-import { fileListQuery, foldersQuery } from "./queries.js";
+import { fileListQuery, fileQuery, foldersQuery } from "./queries.js";
 import { createUploads } from "./uploads.js";
+
+// Asking for a deleted file's record is what removes its copy from the device.
+async function recheck(connection, id) {
+  if (!(await connection.parts.files.downloads.isKept(id))) return;
+  const query = { ...fileQuery(connection, id), staleTime: 0 };
+  await (connection.cache?.client.fetchQuery(query) ?? query.queryFn());
+}
 
 export default {
   name: "files",
@@ -13,6 +20,10 @@ export default {
       uploads,
       downloads,
       onReachable: abandoned.flush,
+      onFrame({ type, targetType, targetId }) {
+        if (type === "changed" && targetType === "file")
+          recheck(connection, targetId).catch(() => {});
+      },
       onClose() {
         uploads.close();
         downloads.close();

@@ -12,8 +12,9 @@ import {
 const isShrunk = (picked, purpose) => picked.isPhoto && purpose !== "drive";
 
 export function describePicked(picked, purpose, now) {
+  const time = inJapan(now).format("YYYYMMDD_HHmmss");
   const name = safeName(
-    picked.name || `IMG_${inJapan(now).format("YYYYMMDD_HHmmss")}.jpg`,
+    picked.name || `IMG_${time}.${picked.extension || "jpg"}`,
   );
   return isShrunk(picked, purpose)
     ? { name: `${splitName(name).stem}.jpg`, mime: "image/jpeg" }

@@ -1,5 +1,5 @@
 import { listFiles, listFolders, readFileInfo } from "../../api/files.js";
-import { pagedQuery } from "../cache.js";
+import { isGone, pagedQuery } from "../cache.js";
 
 const FOLDERS = ["folder", "all"];
 const fileKey = (id) => ["file", "one", id];
@@ -38,7 +38,7 @@ const editLists = (client, edit) =>
     );
 
 export function storeFile(client, file) {
-  client.setQueryData(fileKey(file.id), file);
+  rememberFile(client, file);
   editLists(client, (items, { q, folderId = null }) =>
     items
       .map((each) => (each.id === file.id ? file : each))
@@ -46,7 +46,23 @@ export function storeFile(client, file) {
   );
 }
 
+// A listed file opens its own screen at once, and offline.
+export const rememberFile = (client, file) =>
+  client.setQueryData(fileKey(file.id), file);
+
+export function knownFiles(client) {
+  const files = client
+    .getQueryCache()
+    .findAll({ queryKey: ["file"] })
+    .map(({ state }) => state)
+    .filter(({ data, error }) => data && !isGone(error))
+    .sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt)
+    .flatMap(({ data }) => data.pages?.flatMap(({ items }) => items) ?? data);
+  return [...new Map(files.map((file) => [file.id, file])).values()];
+}
+
 export function dropFile(client, id) {
+  client.removeQueries({ queryKey: fileKey(id) });
   editLists(client, (items) => items.filter((each) => each.id !== id));
 }
 

@@ -28,6 +28,7 @@ export function createShelf({ code, store, device: { files } }) {
   const saveIndex = () => store.write(INDEX, [...sizes]);
 
   return {
+    has: (id) => withIndex(() => sizes.has(id)),
     find: (file) =>
       withIndex(async () => {
         const uri = sizes.has(file.id) && (await files.find(code, file));

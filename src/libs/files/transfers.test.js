@@ -236,3 +236,13 @@ test("past its cap, the least recently used download makes way", async (t) => {
     "acde",
   );
 });
+
+test("a file deleted elsewhere leaves the device", async (t) => {
+  const { phone, connection, account, downloads, share } = await setUp(t);
+  const file = await share("a.txt", "x");
+  await downloads.load(file);
+  await until(connection.socket.isReady);
+  assert.equal(phone.files.kept.size, 1);
+  await account.delete(`/files/${file.id}`);
+  await until(() => phone.files.kept.size === 0);
+});

@@ -101,17 +101,23 @@ export function createUploads(connection, { abandoned, downloads }) {
   }
 
   function advance(group) {
-    for (const job of jobsOf(group)) {
-      const sending = jobsOf(group).filter(({ state }) => state === "sending");
-      if (job.state === "waiting" && sending.length < atOnce(job)) send(job);
-    }
+    const having = (state) =>
+      jobsOf(group).filter((job) => job.state === state);
+    let sending = having("sending").length;
+    for (const job of having("waiting")) if (sending++ < atOnce(job)) send(job);
   }
 
-  function enqueue(chosen) {
+  function enqueue(group, chosen) {
     for (const job of chosen)
-      if (["picked", "failed"].includes(job?.state))
-        update(job, { state: "waiting", error: undefined });
-    for (const job of chosen) advance(job?.group);
+      if (["picked", "failed"].includes(job.state))
+        Object.assign(job, { state: "waiting", error: undefined });
+    publish(group);
+    advance(group);
+  }
+
+  function retry(key) {
+    const job = jobs.get(key);
+    if (job) enqueue(job.group, [job]);
   }
 
   function cancel(key) {
@@ -139,8 +145,7 @@ export function createUploads(connection, { abandoned, downloads }) {
       jobs.set(job.key, job);
       return job;
     });
-    publish(group);
-    if (startAtOnce) enqueue(added);
+    enqueue(group, startAtOnce ? added : []);
   }
 
   return {
@@ -148,8 +153,8 @@ export function createUploads(connection, { abandoned, downloads }) {
     itemsOf: (group) => views.get(group) ?? NONE,
     deliverTo: (group, receive) => void receivers.set(group, receive),
     add,
-    start: (group) => enqueue(jobsOf(group)),
-    retry: (key) => enqueue([jobs.get(key)]),
+    start: (group) => enqueue(group, jobsOf(group)),
+    retry,
     cancel,
     cancelAll: (group) => jobsOf(group).forEach(({ key }) => cancel(key)),
     close() {

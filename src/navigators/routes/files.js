@@ -1,3 +1,4 @@
 import { FileScreen } from "../../screens/files/FileScreen";
+import { FilesScreen } from "../../screens/files/FilesScreen";
 
-export default { File: () => FileScreen };
+export default { Files: () => FilesScreen, File: () => FileScreen };

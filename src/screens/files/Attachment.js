@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
@@ -17,29 +16,24 @@ import { isImage } from "../../rules/files";
 const LARGEST_INLINE = 8 * 1024 * 1024;
 
 function AttachedImage({ file, onLongPress, onBroken }) {
-  const navigation = useNavigation();
+  const download = useImage(file);
   return (
     <InlineImage
       {...{ onLongPress, onBroken }}
       name={file.name}
-      download={useImage(file)}
-      onPress={() => navigation.navigate("File", { id: file.id })}
+      download={download}
+      onPress={download.view}
     />
   );
 }
 
 function AttachedFile({ file, ...props }) {
-  const navigation = useNavigation();
   const download = useDownload(file);
   return (
     <FileRow
       {...{ ...props, file, download }}
       detail={formatSize(file.sizeBytes)}
-      onPress={
-        isImage(file)
-          ? () => navigation.navigate("File", { id: file.id })
-          : download.open
-      }
+      onPress={isImage(file) ? download.view : download.open}
     />
   );
 }
