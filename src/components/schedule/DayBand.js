@@ -39,14 +39,14 @@ export function DayBand({ day, me, compact, onOpen }) {
   return (
     <View style={[styles.band, !compact && styles.wide]}>
       {shifts.map((part) => {
-        const { name, hours } = shiftWords(t, part);
+        const { name, shortName, hours } = shiftWords(t, part);
         return (
           <Bar
             key={part.shift.id}
             tone="teal"
             compact={compact}
             lines={compact ? 1 : 2}
-            text={compact ? name : `${name}  ${hours}`}
+            text={compact ? shortName : `${name}  ${hours}`}
           />
         );
       })}
@@ -93,7 +93,7 @@ export function DayBand({ day, me, compact, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  band: { flex: 1, gap: 2, paddingHorizontal: 1, paddingBottom: 2 },
+  band: { flex: 1, gap: 2, paddingHorizontal: 1, paddingBottom: space.tiny },
   wide: { paddingRight: space.tiny },
   bar: { paddingHorizontal: space.small, paddingVertical: 2, borderRadius: 6 },
   compactBar: { padding: 2, borderRadius: 4 },

@@ -4,7 +4,7 @@ import { themed } from "../../assets/theme";
 import { layOutDay } from "../../rules/dayLayout";
 import { formatClock } from "../../rules/scheduleWording";
 import { MINUTES_IN_DAY } from "../../rules/shifts";
-import { BundleBlock, EventBlock } from "./Blocks";
+import { Block } from "./Block";
 
 const SLOT = 30;
 const TAP_SLOP = 10;
@@ -77,15 +77,12 @@ export const DayColumn = memo(function DayColumn({
         />
       ))}
       <FreeSlots {...{ date, metrics, onSlot }} />
-      {layOutDay(timed, metrics).map((block) => {
-        const Block = block.event ? EventBlock : BundleBlock;
-        return (
-          <Block
-            key={(block.event ?? block.events[0]).id}
-            {...{ block, date, me, metrics, onOpen }}
-          />
-        );
-      })}
+      {layOutDay(timed, metrics).map((block) => (
+        <Block
+          key={(block.event ?? block.events[0]).id}
+          {...{ block, date, me, metrics, onOpen }}
+        />
+      ))}
     </View>
   );
 });

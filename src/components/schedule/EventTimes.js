@@ -90,6 +90,6 @@ export function EventTimes({ values, errors, today, hint, onChange }) {
 
 const styles = StyleSheet.create({
   times: { gap: space.small, marginVertical: -space.small },
-  date: { flexGrow: 3, flexBasis: 140 },
+  date: { flexGrow: 3, flexBasis: 160 },
   time: { flexGrow: 2, flexBasis: 104 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { size, space } from "../../assets/theme";
 import { formatDay } from "../../helpers/format";
+import { calendarDay } from "../../helpers/japanTime";
 import { Button, IconButton } from "../Button";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
@@ -13,7 +14,7 @@ export function Stepper({ date, unit, home, onStep, onHome, onChoose }) {
   const month = formatDay(date, t.language, "month");
   const title = (
     <Text type="header" aria-live="polite" style={styles.month}>
-      {month}
+      {calendarDay(date).format(t("schedule.shortMonth"))}
     </Text>
   );
   return (

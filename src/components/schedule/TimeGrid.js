@@ -12,7 +12,7 @@ import { Swipe } from "./Swipe";
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 const WORKDAY_START = 8 * 60;
 const LEAD_IN = 30;
-const PAST_SHOWN = { day: 90, week: 7 * 60 };
+const PAST_SHOWN = { day: 120, week: 7 * 60 };
 
 const HourLines = memo(function HourLines({ hourHeight }) {
   const styles = useStyles();

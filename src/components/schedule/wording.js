@@ -26,14 +26,16 @@ export function nameList(t, people) {
 }
 
 // For one day's part of a shift. Its name comes from its note alone, never from its hours.
-export function shiftWords(t, { shift, carriedOver, daysLater, end }) {
+export function shiftWords(t, { shift, carriedOver, daysLater, start, end }) {
   return carriedOver
     ? {
         name: t("schedule.morningAfter"),
+        shortName: t("schedule.morningAfterShort", { time: formatClock(end) }),
         hours: t("schedule.shiftUntil", { time: formatClock(end) }),
       }
     : {
         name: shift.note || t("schedule.shift"),
+        shortName: shift.note || formatClock(start),
         hours: formatShiftHours(shift, t.language, daysLater),
       };
 }

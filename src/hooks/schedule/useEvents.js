@@ -1,8 +1,9 @@
 import { changeEvent, createEvent, deleteEvent } from "../../api/events";
 import { useT } from "../../assets/locales";
+import { isGone } from "../../libs/cache";
 import {
   eventQuery,
-  findListedEvent,
+  newestCopyOf,
   forgetEvent,
   storeEvent,
 } from "../../libs/schedule/queries";
@@ -31,12 +32,10 @@ const WEEKS_CHECKED = 6;
 // Opens at once, and offline, from whichever list the event was seen in.
 export function useEvent(id) {
   const { client } = useCache();
-  return useRecord({
-    ...eventQuery(useConnection(), id),
-    initialData: () => findListedEvent(client, id),
-    initialDataUpdatedAt: 0,
-    refetchOnMount: "always",
-  });
+  const record = useRecord(eventQuery(useConnection(), id));
+  return isGone(record.error)
+    ? record
+    : { ...record, data: newestCopyOf(client, id) };
 }
 
 // Edits `event`, or creates one: from `original` if given, otherwise in the `slot` {date, time}.

@@ -43,15 +43,23 @@ export function shiftsQuery({ request }, date) {
   };
 }
 
-export function findListedEvent(client, id) {
-  const queries = client.getQueryCache();
+// The event as last read, whether by itself, in a week or on Home.
+export function newestCopyOf(client, id) {
+  const copiesIn = (queryKey, eventsOf) =>
+    client
+      .getQueryCache()
+      .findAll({ queryKey })
+      .map(({ state: { data, dataUpdatedAt } }) => ({
+        event: data && eventsOf(data).find((event) => event.id === id),
+        dataUpdatedAt,
+      }));
   return [
-    ...queries.findAll({ queryKey: WEEKS }),
-    ...queries.findAll({ queryKey: ["dashboard"] }),
+    ...copiesIn(["event", "one", id], (event) => [event]),
+    ...copiesIn(WEEKS, (events) => events),
+    ...copiesIn(["dashboard"], (home) => home.events.items),
   ]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state: { data } }) => data?.events?.items ?? data ?? [])
-    .find((event) => event.id === id);
+    .filter(({ event }) => event)
+    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0]?.event;
 }
 
 function replaceInWeeks(client, id, replacements) {
@@ -61,7 +69,9 @@ function replaceInWeeks(client, id, replacements) {
     const others = events.filter((event) => event.id !== id);
     const added = replacements.filter((event) => touches(event, week));
     if (added.length > 0 || others.length < events.length)
-      client.setQueryData(queryKey, [...others, ...added]);
+      client.setQueryData(queryKey, [...others, ...added], {
+        updatedAt: client.getQueryState(queryKey).dataUpdatedAt,
+      });
   }
 }
 

@@ -1,0 +1,165 @@
+import { View } from "react-native";
+import { useT } from "../../assets/locales";
+import { space, themed, usePalette } from "../../assets/theme";
+import { formatDay, formatTime } from "../../helpers/format";
+import { formatClock, formatEventTime } from "../../rules/scheduleWording";
+import { Tappable } from "../Tappable";
+import { TIGHT_LINE } from "./gridMetrics";
+import { GridText } from "./GridText";
+import { eventTone, spoken } from "./wording";
+
+const TITLE_LINE = 20;
+const PADDING = 5;
+const TITLES_SPOKEN = 3;
+const NARROW = 100;
+const TONES_BY_WEIGHT = ["accent", "blue", "neutral"];
+
+const frameOf = ({ top, bottom, left, right }, { heightOf }, origin = 0) => ({
+  position: "absolute",
+  top: heightOf(top - origin),
+  height: heightOf(bottom - top),
+  left: `${left * 100}%`,
+  width: `${(right - left) * 100}%`,
+});
+
+const isNarrow = ({ left, right }, { column }) =>
+  (right - left) * column < NARROW;
+
+// How many lines of a title fit, with or without a small line beneath them.
+function linesIn(block, metrics, withFootnote) {
+  const height = metrics.heightOf(block.bottom - block.top) - PADDING;
+  const room = height / metrics.textScale - (withFootnote ? TIGHT_LINE : 0);
+  const line = isNarrow(block, metrics) ? TIGHT_LINE : TITLE_LINE;
+  return Math.max(1, Math.floor(room / line));
+}
+
+function useLook(block, metrics, tone, origin) {
+  const styles = useStyles();
+  const { fill, text } = usePalette().tones[tone];
+  const narrow = isNarrow(block, metrics);
+  return {
+    narrow,
+    title: { tone, bold: true, type: narrow ? "tiny" : "label" },
+    style: [
+      styles.block,
+      frameOf(block, metrics, origin),
+      { backgroundColor: fill },
+      !narrow && [styles.roomy, { boxShadow: `inset 3px 0 0 ${text}` }],
+    ],
+  };
+}
+
+function EventBlock({ block, date, me, metrics, onOpen }) {
+  const t = useT();
+  const { event } = block;
+  const tone = eventTone(event, me);
+  const { narrow, title, style } = useLook(block, metrics, tone);
+  const time = formatEventTime(event, t.language, {
+    shownDay: metrics.compact ? undefined : date,
+  });
+  const detailed = !narrow && !metrics.compact;
+  return (
+    <Tappable
+      label={spoken(t, event.title, time, event.place)}
+      onPress={() => onOpen([event], date)}
+      style={style}
+    >
+      <GridText {...title} numberOfLines={linesIn(block, metrics, detailed)}>
+        {event.title}
+      </GridText>
+      {detailed && (
+        <GridText tone={tone}>
+          {[time, event.place].filter(Boolean).join(" · ")}
+        </GridText>
+      )}
+    </Tappable>
+  );
+}
+
+function useBundleTarget({ block: { events, top }, date, onOpen }) {
+  const t = useT();
+  return {
+    label: spoken(
+      t,
+      t("schedule.eventCount", { count: events.length }),
+      `${formatDay(date, t.language)} ${formatClock(top)}`,
+      ...events.slice(0, TITLES_SPOKEN).map(({ title }) => title),
+    ),
+    onPress: () => onOpen(events, date),
+  };
+}
+
+function Part({ part, origin, me, metrics }) {
+  const styles = useStyles();
+  const look = useLook(part, metrics, eventTone(part.event, me), origin);
+  return (
+    <View style={[look.style, styles.part]}>
+      <GridText {...look.title} numberOfLines={linesIn(part, metrics)}>
+        {part.event.title}
+      </GridText>
+    </View>
+  );
+}
+
+// Events too narrow for a thumb share one target, which lists them.
+function SideBySide(props) {
+  const { block, me, metrics } = props;
+  return (
+    <Tappable {...useBundleTarget(props)} style={frameOf(block, metrics)}>
+      {block.parts.map((part) => (
+        <Part
+          key={part.event.id}
+          {...{ part, me, metrics }}
+          origin={block.top}
+        />
+      ))}
+    </Tappable>
+  );
+}
+
+function Crowd(props) {
+  const t = useT();
+  const { block, me, metrics } = props;
+  const { events } = block;
+  const tone = TONES_BY_WEIGHT.find((each) =>
+    events.some((event) => eventTone(event, me) === each),
+  );
+  const { narrow, title, style } = useLook(block, metrics, tone);
+  const lines = linesIn(block, metrics, true);
+  const shown = events.slice(0, narrow ? 1 : lines);
+  return (
+    <Tappable {...useBundleTarget(props)} style={style}>
+      {shown.map((event) => (
+        <GridText key={event.id} {...title} numberOfLines={narrow ? lines : 1}>
+          {narrow
+            ? event.title
+            : `${formatTime(event.startAt)}  ${event.title}`}
+        </GridText>
+      ))}
+      {shown.length < events.length && (
+        <GridText tone={tone}>
+          {t("schedule.more", { count: events.length - shown.length })}
+        </GridText>
+      )}
+    </Tappable>
+  );
+}
+
+// Takes one block of layOutDay.
+export function Block(props) {
+  if (props.block.event) return <EventBlock {...props} />;
+  return props.block.parts ? <SideBySide {...props} /> : <Crowd {...props} />;
+}
+
+const useStyles = themed((palette) => ({
+  block: {
+    overflow: "hidden",
+    paddingHorizontal: 1,
+    paddingTop: 2,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: palette.card,
+  },
+  roomy: { paddingLeft: space.medium, paddingRight: space.tiny },
+  part: { paddingHorizontal: 0 },
+}));
