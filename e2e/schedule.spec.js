@@ -148,13 +148,13 @@ test("swipes, steps and the month sheet move through days and weeks, and the nex
   const chosen = phone.page.getByRole("button", { pressed: true });
   await expect(phone.button(/^研修/)).toBeVisible();
   await swipe(phone, 320, 120);
-  await expect(chosen).toHaveAccessibleName("Thu, January 7");
+  await expect(chosen).toHaveAccessibleName("Thu 7 January");
   await swipe(phone, 120, 320);
-  await expect(chosen).toHaveAccessibleName(/January 6.*Today/);
+  await expect(chosen).toHaveAccessibleName(/6 January.*Today/);
   await phone.press(/Choose a date/);
   await phone.press("Next month");
   await phone.press("Thu, February 11, National Foundation Day");
-  await expect(chosen).toHaveAccessibleName(/^Thu, February 11/);
+  await expect(chosen).toHaveAccessibleName(/^Thu 11 February/);
   await phone.press("Today");
 
   await choose(phone, "Week");
@@ -165,7 +165,7 @@ test("swipes, steps and the month sheet move through days and weeks, and the nex
   await phone.restart();
   await phone.tab("Schedule").click();
   await phone.press("Next week");
-  await phone.press(/^2 events, Wed, Jan 13/);
+  await phone.press("往診, 面談, Wed, Jan 13, 10:00");
   await phone.press(/^面談/);
   await expect(phone.text("Wed, Jan 13 10:30 – 11:30")).toBeVisible();
   await phone.press("Back");
@@ -212,7 +212,7 @@ test.describe("with a night shift before New Year's week", () => {
         "2027-01-01T00:30",
       );
       await expect(
-        phone.button("Fri, January 1, New Year's Day, 1 event, Today"),
+        phone.button("Fri 1 January, New Year's Day, 1 event, Today"),
       ).toBeVisible();
       await expect(phone.button("巡回, 0:30 – 1:30")).toBeVisible();
       await expect(phone.text("JST")).toHaveCount(

@@ -10,7 +10,6 @@ import { eventTone, spoken } from "./wording";
 
 const TITLE_LINE = 20;
 const PADDING = 5;
-const TITLES_SPOKEN = 3;
 const NARROW = 100;
 const TONES_BY_WEIGHT = ["accent", "blue", "neutral"];
 
@@ -76,14 +75,14 @@ function EventBlock({ block, date, me, metrics, onOpen }) {
   );
 }
 
-function useBundleTarget({ block: { events, top }, date, onOpen }) {
+function useBundleTarget({ block: { events, top }, date, onOpen }, shownTexts) {
   const t = useT();
   return {
     label: spoken(
       t,
-      t("schedule.eventCount", { count: events.length }),
-      `${formatDay(date, t.language)} ${formatClock(top)}`,
-      ...events.slice(0, TITLES_SPOKEN).map(({ title }) => title),
+      ...shownTexts,
+      formatDay(date, t.language),
+      formatClock(top),
     ),
     onPress: () => onOpen(events, date),
   };
@@ -104,8 +103,12 @@ function Part({ part, origin, me, metrics }) {
 // Events too narrow for a thumb share one target, which lists them.
 function SideBySide(props) {
   const { block, me, metrics } = props;
+  const target = useBundleTarget(
+    props,
+    block.events.map(({ title }) => title),
+  );
   return (
-    <Tappable {...useBundleTarget(props)} style={frameOf(block, metrics)}>
+    <Tappable {...target} style={frameOf(block, metrics)}>
       {block.parts.map((part) => (
         <Part
           key={part.event.id}
@@ -126,21 +129,21 @@ function Crowd(props) {
   );
   const { narrow, title, style } = useLook(block, metrics, tone);
   const lines = linesIn(block, metrics, true);
-  const shown = events.slice(0, narrow ? 1 : lines);
+  const shown = narrow
+    ? [events[0].title]
+    : events
+        .slice(0, lines)
+        .map((event) => `${formatTime(event.startAt)}  ${event.title}`);
+  const count = events.length - shown.length;
+  const more = count > 0 && t("schedule.more", { count });
   return (
-    <Tappable {...useBundleTarget(props)} style={style}>
-      {shown.map((event) => (
-        <GridText key={event.id} {...title} numberOfLines={narrow ? lines : 1}>
-          {narrow
-            ? event.title
-            : `${formatTime(event.startAt)}  ${event.title}`}
+    <Tappable {...useBundleTarget(props, [...shown, more])} style={style}>
+      {shown.map((text, index) => (
+        <GridText key={index} {...title} numberOfLines={narrow ? lines : 1}>
+          {text}
         </GridText>
       ))}
-      {shown.length < events.length && (
-        <GridText tone={tone}>
-          {t("schedule.more", { count: events.length - shown.length })}
-        </GridText>
-      )}
+      {more && <GridText tone={tone}>{more}</GridText>}
     </Tappable>
   );
 }

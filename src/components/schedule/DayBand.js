@@ -36,6 +36,8 @@ export function DayBand({ day, me, compact, onOpen }) {
   const { date, banner, shifts } = day;
   const holiday = holidayName(date, t.language);
   const shown = banner.slice(0, MOST_BARS);
+  const count = banner.length - shown.length;
+  const more = count > 0 && t("schedule.more", { count });
   return (
     <View style={[styles.band, !compact && styles.wide]}>
       {shifts.map((part) => {
@@ -65,7 +67,8 @@ export function DayBand({ day, me, compact, onOpen }) {
         <Tappable
           label={spoken(
             t,
-            ...banner.map(({ title }) => title),
+            ...shown.map(({ title }) => title),
+            more,
             t("schedule.fields.allDay"),
           )}
           onPress={() => onOpen(banner, date)}
@@ -81,9 +84,9 @@ export function DayBand({ day, me, compact, onOpen }) {
               style={styles.event}
             />
           ))}
-          {banner.length > shown.length && (
+          {more && (
             <GridText center={compact} color="secondary">
-              {t("schedule.more", { count: banner.length - shown.length })}
+              {more}
             </GridText>
           )}
         </Tappable>

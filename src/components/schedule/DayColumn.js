@@ -77,11 +77,9 @@ export const DayColumn = memo(function DayColumn({
         />
       ))}
       <FreeSlots {...{ date, metrics, onSlot }} />
-      {layOutDay(timed, metrics).map((block) => (
-        <Block
-          key={(block.event ?? block.events[0]).id}
-          {...{ block, date, me, metrics, onOpen }}
-        />
+      {/* Keyed by position, so that the next week reuses these views. */}
+      {layOutDay(timed, metrics).map((block, index) => (
+        <Block key={index} {...{ block, date, me, metrics, onOpen }} />
       ))}
     </View>
   );

@@ -1,12 +1,13 @@
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, size, themed } from "../../assets/theme";
-import { weekdayName } from "../../helpers/format";
-import { weekdayOf } from "../../helpers/japanTime";
+import { formatDay, weekdayName } from "../../helpers/format";
+import { holidayName } from "../../helpers/holidays";
+import { calendarDay, weekdayOf } from "../../helpers/japanTime";
 import { kindOfDay } from "../../rules/calendar";
 import { Tappable } from "../Tappable";
 import { GridText } from "./GridText";
-import { dayLabel, spoken } from "./wording";
+import { spoken } from "./wording";
 
 const MOST_DOTS = 3;
 const CIRCLE = 30;
@@ -37,9 +38,23 @@ export function DayTile({ day, today, chosen, faint, named, onPress }) {
   const styles = useStyles();
   const t = useT();
   const { date, events } = day;
+  // Voice control needs the weekday and the number in the order that the tile shows them.
+  const name = named
+    ? calendarDay(date).format(
+        t("schedule.tileDate", {
+          weekday: weekdayName(weekdayOf(date), t.language),
+        }),
+      )
+    : formatDay(date, t.language, "heading");
   return (
     <Tappable
-      label={spoken(t, dayLabel(t, day), date === today && t("common.today"))}
+      label={spoken(
+        t,
+        name,
+        holidayName(date, t.language),
+        events.length > 0 && t("schedule.eventCount", { count: events.length }),
+        date === today && t("common.today"),
+      )}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
       onPress={() => onPress(date)}

@@ -4,7 +4,7 @@ import { Row } from "../Row";
 import { Tile } from "../Tile";
 
 // `date` is the day that the list is about: an event within it shows only its hours.
-export function EventRow({ event, date, tone = "soft", onOpen }) {
+export function EventRow({ event, date, tone = "soft", trailing, onOpen }) {
   const t = useT();
   return (
     <Row
@@ -22,6 +22,7 @@ export function EventRow({ event, date, tone = "soft", onOpen }) {
           icon={event.allDay ? "sunny-outline" : "time-outline"}
         />
       }
+      trailing={trailing}
       onPress={() => onOpen(event)}
     />
   );

@@ -89,7 +89,7 @@ export function EventTimes({ values, errors, today, hint, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  times: { gap: space.small, marginVertical: -space.small },
+  times: { gap: space.small, marginTop: -space.small },
   date: { flexGrow: 3, flexBasis: 160 },
   time: { flexGrow: 2, flexBasis: 104 },
 });

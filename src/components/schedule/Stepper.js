@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { size, space } from "../../assets/theme";
-import { formatDay } from "../../helpers/format";
 import { calendarDay } from "../../helpers/japanTime";
 import { Button, IconButton } from "../Button";
 import { Icon } from "../Icon";
@@ -11,10 +10,10 @@ import { Text } from "../Text";
 // Names the month of `date`, and steps by `unit`: "day", "week" or "month".
 export function Stepper({ date, unit, home, onStep, onHome, onChoose }) {
   const t = useT();
-  const month = formatDay(date, t.language, "month");
+  const month = calendarDay(date).format(t("schedule.shortMonth"));
   const title = (
     <Text type="header" aria-live="polite" style={styles.month}>
-      {calendarDay(date).format(t("schedule.shortMonth"))}
+      {month}
     </Text>
   );
   return (

@@ -1,5 +1,3 @@
-import { formatDay } from "../../helpers/format";
-import { holidayName } from "../../helpers/holidays";
 import { isMyEvent } from "../../rules/events";
 import { formatClock, formatShiftHours } from "../../rules/scheduleWording";
 
@@ -7,14 +5,6 @@ const NAMES_SHOWN = 3;
 
 export const spoken = (t, ...parts) =>
   parts.filter(Boolean).join(t("common.separator"));
-
-export const dayLabel = (t, { date, events }) =>
-  spoken(
-    t,
-    formatDay(date, t.language, "heading"),
-    holidayName(date, t.language),
-    events.length > 0 && t("schedule.eventCount", { count: events.length }),
-  );
 
 export function nameList(t, people) {
   const names = spoken(

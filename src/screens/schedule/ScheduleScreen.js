@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useT } from "../../assets/locales";
@@ -12,12 +12,12 @@ import { TimeGrid } from "../../components/schedule/TimeGrid";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import {
-  addDays,
   deviceIsInJapanTime,
   japanDate,
   startOfWeek,
 } from "../../helpers/japanTime";
 import { useScheduleChoices, useWeek } from "../../hooks/schedule/useCalendar";
+import { useChosenDate } from "../../hooks/schedule/useChosenDate";
 import { useMe } from "../../hooks/useConnection";
 import { useMinute } from "../../hooks/useNow";
 import { EventsSheet } from "./EventsSheet";
@@ -38,45 +38,13 @@ function Choice({ name, values, ...segments }) {
   );
 }
 
-// Follows today, over midnight too, until another day is chosen. Pressing the open tab again goes back to today.
-function useChosenDate(navigation, today) {
-  const [choice, setChoice] = useState({ returns: 0 });
-  const goToToday = useCallback(
-    () => setChoice(({ returns }) => ({ returns: returns + 1 })),
-    [],
-  );
-  useEffect(
-    () =>
-      navigation.addListener(
-        "tabPress",
-        () => navigation.isFocused() && goToToday(),
-      ),
-    [navigation, goToToday],
-  );
-  const choose = (pick) =>
-    setChoice((old) => {
-      const date = pick(old.date ?? today);
-      return { ...old, date: date === today ? undefined : date };
-    });
-  return {
-    date: choice.date ?? today,
-    returns: choice.returns,
-    goToToday,
-    goTo: (date) => choose(() => date),
-    move: (days) => choose((date) => addDays(date, days)),
-  };
-}
-
 export function ScheduleScreen({ navigation }) {
   const t = useT();
   const me = useMe();
   const now = useMinute();
   const today = japanDate(now);
   const { view, scope, firstWeekday, setView, setScope } = useScheduleChoices();
-  const { date, returns, goTo, goToToday, move } = useChosenDate(
-    navigation,
-    today,
-  );
+  const { date, returns, goTo, goToToday, move } = useChosenDate(today);
   const week = useWeek(startOfWeek(date, firstWeekday), date, scope);
   const [choosingDate, setChoosingDate] = useState(false);
   const [bundle, setBundle] = useState(null);
