@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space, themed, usePalette } from "../../assets/theme";
+import { space, themed } from "../../assets/theme";
 import { formatDay, formatTime } from "../../helpers/format";
 import { formatClock, formatEventTime } from "../../rules/scheduleWording";
 import { Tappable } from "../Tappable";
@@ -14,7 +14,6 @@ const NARROW = 100;
 const TONES_BY_WEIGHT = ["accent", "blue", "neutral"];
 
 const frameOf = ({ top, bottom, left, right }, { heightOf }, origin = 0) => ({
-  position: "absolute",
   top: heightOf(top - origin),
   height: heightOf(bottom - top),
   left: `${left * 100}%`,
@@ -34,7 +33,6 @@ function linesIn(block, metrics, withFootnote) {
 
 function useLook(block, metrics, tone, origin) {
   const styles = useStyles();
-  const { fill, text } = usePalette().tones[tone];
   const narrow = isNarrow(block, metrics);
   return {
     narrow,
@@ -42,8 +40,8 @@ function useLook(block, metrics, tone, origin) {
     style: [
       styles.block,
       frameOf(block, metrics, origin),
-      { backgroundColor: fill },
-      !narrow && [styles.roomy, { boxShadow: `inset 3px 0 0 ${text}` }],
+      styles[tone],
+      !narrow && styles[`${tone}Roomy`],
     ],
   };
 }
@@ -102,13 +100,14 @@ function Part({ part, origin, me, metrics }) {
 
 // Events too narrow for a thumb share one target, which lists them.
 function SideBySide(props) {
+  const styles = useStyles();
   const { block, me, metrics } = props;
   const target = useBundleTarget(
     props,
     block.events.map(({ title }) => title),
   );
   return (
-    <Tappable {...target} style={frameOf(block, metrics)}>
+    <Tappable {...target} style={[styles.frame, frameOf(block, metrics)]}>
       {block.parts.map((part) => (
         <Part
           key={part.event.id}
@@ -155,7 +154,9 @@ export function Block(props) {
 }
 
 const useStyles = themed((palette) => ({
+  frame: { position: "absolute" },
   block: {
+    position: "absolute",
     overflow: "hidden",
     paddingHorizontal: 1,
     paddingTop: 2,
@@ -163,6 +164,18 @@ const useStyles = themed((palette) => ({
     borderWidth: 1,
     borderColor: palette.card,
   },
-  roomy: { paddingLeft: space.medium, paddingRight: space.tiny },
+  ...Object.fromEntries(
+    TONES_BY_WEIGHT.flatMap((tone) => [
+      [tone, { backgroundColor: palette.tones[tone].fill }],
+      [
+        `${tone}Roomy`,
+        {
+          paddingLeft: space.medium,
+          paddingRight: space.tiny,
+          boxShadow: `inset 3px 0 0 ${palette.tones[tone].text}`,
+        },
+      ],
+    ]),
+  ),
   part: { paddingHorizontal: 0 },
 }));

@@ -9,21 +9,25 @@ import { Text } from "../Text";
 import { DayNumber, WeekdayName } from "./DayTile";
 import { shiftWords } from "./wording";
 
+const LONGEST_NAME = 10;
+
 function ShiftLine({ part }) {
   const t = useT();
   const { name, hours } = shiftWords(t, part);
   const overnight = runsOvernight(part.shift);
+  const isRemark = !part.carriedOver && name.length > LONGEST_NAME;
   const ownTone = overnight ? "violet" : "teal";
   return (
     <Wrap>
       <Pill
-        text={name}
+        text={isRemark ? t("schedule.shift") : name}
         tone={part.carriedOver ? "neutral" : ownTone}
         icon={overnight && !part.carriedOver ? "moon" : undefined}
       />
       <Text type="row" color={part.carriedOver ? "secondary" : undefined}>
         {hours}
       </Text>
+      {isRemark && <Text color="secondary">{name}</Text>}
     </Wrap>
   );
 }

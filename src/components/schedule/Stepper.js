@@ -6,13 +6,19 @@ import { Button, IconButton } from "../Button";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
+import { LARGEST_GRID_TEXT } from "./gridMetrics";
 
 // Names the month of `date`, and steps by `unit`: "day", "week" or "month".
 export function Stepper({ date, unit, home, onStep, onHome, onChoose }) {
   const t = useT();
   const month = calendarDay(date).format(t("schedule.shortMonth"));
   const title = (
-    <Text type="header" aria-live="polite" style={styles.month}>
+    <Text
+      type="header"
+      aria-live="polite"
+      maxFontSizeMultiplier={LARGEST_GRID_TEXT}
+      style={styles.month}
+    >
       {month}
     </Text>
   );

@@ -23,7 +23,11 @@ import { useMinute } from "../../hooks/useNow";
 import { EventsSheet } from "./EventsSheet";
 import { MonthSheet } from "./MonthSheet";
 
-function Choice({ name, values, ...segments }) {
+const VIEWS_WIDTH = 112;
+const SCOPES_WIDTH = 168;
+
+function Choice({ name, values, width, ...segments }) {
+  const { fontScale } = useWindowDimensions();
   const t = useT();
   return (
     <Segments
@@ -33,6 +37,7 @@ function Choice({ name, values, ...segments }) {
         value,
         title: t(`schedule.${name}.${value}`),
       }))}
+      style={[styles.choice, { flexBasis: width * fontScale }]}
       {...segments}
     />
   );
@@ -106,14 +111,14 @@ export function ScheduleScreen({ navigation }) {
             values={["day", "week"]}
             value={view}
             onChange={setView}
-            style={styles.views}
+            width={VIEWS_WIDTH}
           />
           <Choice
             name="scopes"
             values={["mine", "all"]}
             value={scope}
             onChange={setScope}
-            style={styles.scopes}
+            width={SCOPES_WIDTH}
           />
         </View>
         <CalendarHead
@@ -167,11 +172,11 @@ export function ScheduleScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  choice: { flexGrow: 1, flexShrink: 1 },
   choices: {
     flexDirection: "row",
+    flexWrap: "wrap",
     gap: space.small,
     paddingHorizontal: space.medium,
   },
-  views: { flex: 4 },
-  scopes: { flex: 5 },
 });
