@@ -13,7 +13,7 @@ const small = (name, buffer = Buffer.from("x")) => ({
 });
 const row = (phone, name) =>
   phone.page.getByRole("button", {
-    name: new RegExp(`^${name.replace(/[().]/g, "\\$&")}, `),
+    name: new RegExp(`^${name.replace(/[().]/g, "\\$&")}[ ,]`),
   });
 
 async function openFiles(phone, who = "staff") {

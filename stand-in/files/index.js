@@ -19,6 +19,8 @@ export default {
      CREATE INDEX filesBySize ON files (folderId, sizeBytes) WHERE purpose = 'drive';
      CREATE INDEX filesOfEveryFolder ON files (searchKey) WHERE purpose = 'drive';
      CREATE TABLE uploads (userId TEXT NOT NULL, key TEXT NOT NULL, fileId TEXT, PRIMARY KEY (userId, key));`,
+    `CREATE INDEX everyFileByDate ON files (createdAt) WHERE purpose = 'drive';
+     CREATE INDEX everyFileBySize ON files (sizeBytes) WHERE purpose = 'drive';`,
   ],
   setUp,
   demo,

@@ -12,9 +12,11 @@ import { LocalImage } from "./LocalImage";
 import { percentOf, ProgressBar } from "./ProgressBar";
 
 // Two rows and a half, so that more are seen to follow.
-const TALLEST = 164;
+const TALLEST = 184;
 
-function statusOf({ state, progress, error, size: bytes }, t) {
+function statusOf({ state, progress, error, size: bytes }, online, t) {
+  if (!online && state === "picked") return t("common.needsConnection");
+  if (online && error === "network") return t("files.transfers.cutOff");
   if (error) return t.error(error, { module: "files" });
   if (state === "sending")
     return t("files.transfers.sending", { percent: percentOf(progress) });
@@ -24,7 +26,7 @@ function statusOf({ state, progress, error, size: bytes }, t) {
     : formatSize(bytes);
 }
 
-function UploadRow({ item, onRetry, onCancel }) {
+function UploadRow({ item, online, onRetry, onCancel }) {
   const t = useT();
   const styles = useStyles();
   const { key, name, state } = item;
@@ -66,7 +68,7 @@ function UploadRow({ item, onRetry, onCancel }) {
         color={item.error ? "danger" : "secondary"}
         aria-live={item.error ? "polite" : undefined}
       >
-        {statusOf(item, t)}
+        {statusOf(item, online, t)}
       </Text>
       {state === "sending" && (
         <ProgressBar progress={item.progress} label={name} />
@@ -77,7 +79,7 @@ function UploadRow({ item, onRetry, onCancel }) {
 
 // Takes what useAttachments returns, and draws nothing while the tray is empty.
 export function AttachmentTray({
-  attachments: { items, retry, cancel },
+  attachments: { items, online, retry, cancel },
   style,
 }) {
   const t = useT();
@@ -102,6 +104,7 @@ export function AttachmentTray({
           <UploadRow
             key={item.key}
             item={item}
+            online={online}
             onRetry={retry}
             onCancel={cancel}
           />

@@ -17,6 +17,7 @@ export function FileRow({
 }) {
   const t = useT();
   const { progress, cancel } = download;
+  const title = shortenName(name, 30);
   const isLoading = progress !== undefined;
   const subtitle = isLoading
     ? t("files.transfers.downloading", { percent: percentOf(progress) })
@@ -24,11 +25,11 @@ export function FileRow({
   return (
     <Row
       {...props}
-      title={shortenName(name, 30)}
+      title={title}
       subtitle={subtitle}
-      label={[name, subtitle, place]
-        .filter(Boolean)
-        .join(t("common.separator"))}
+      label={
+        title === name ? undefined : [name, subtitle, place].join(" ").trim()
+      }
       leading={<FileTile name={name} />}
       after={
         isLoading ? (

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useSyncExternalStore } from "react";
 import { useT } from "../../assets/locales";
-import { useConnection } from "../useConnection";
+import { useConnection, useOnline } from "../useConnection";
 import { useAsk, useToast } from "../useFeedback";
 
 const SOURCES = [
@@ -18,6 +18,7 @@ export function useAttachments(
   const ask = useAsk();
   const toast = useToast();
   const { device, parts } = useConnection();
+  const online = useOnline();
   const { uploads } = parts.files;
   const items = useSyncExternalStore(uploads.subscribe, () =>
     uploads.itemsOf(group),
@@ -54,6 +55,7 @@ export function useAttachments(
       items.some(({ state }) => states.includes(state));
     return {
       items,
+      online,
       ready: some("picked", "failed"),
       unfinished: some("picked", "waiting", "sending", "failed"),
       choose,
@@ -69,6 +71,7 @@ export function useAttachments(
     group,
     items,
     multiple,
+    online,
     purpose,
     startAtOnce,
     t,

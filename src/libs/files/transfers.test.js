@@ -246,3 +246,15 @@ test("a file deleted elsewhere leaves the device", async (t) => {
   await account.delete(`/files/${file.id}`);
   await until(() => phone.files.kept.size === 0);
 });
+
+test("a session that ends mid-upload says that the file was not sent", async (t) => {
+  const { standIn, phone, pick, reaches } = await setUp(t);
+  await standIn.control("faults", { ...UPLOADS, delay: 60_000 });
+  await pick([{ name: "a.txt", bytes: "x" }]);
+  await reaches("sending");
+  await standIn.control("expire", { tokens: "refresh" });
+  await until(() =>
+    phone.notices.some(({ text }) => text === "files.transfers.interrupted"),
+  );
+  await until(() => phone.files.copies.size === 0);
+});

@@ -36,6 +36,10 @@ export function createUploads(connection, { abandoned, downloads }) {
   const jobsOf = (group) =>
     [...jobs.values()].filter((job) => job.group === group);
 
+  // The user may be on another screen, or at another location, by now.
+  const sayInterrupted = () =>
+    connection.notice({ text: "files.transfers.interrupted" });
+
   function publish(group) {
     views.set(group, jobsOf(group).map(viewOf));
     changes.emit();
@@ -93,8 +97,7 @@ export function createUploads(connection, { abandoned, downloads }) {
         error: error.code ?? "unknown",
         delivering: false,
       });
-      if (job.mayBeStored)
-        connection.notice({ text: "files.transfers.interrupted" });
+      if (job.mayBeStored) sayInterrupted();
     } finally {
       advance(job.group);
     }
@@ -159,6 +162,8 @@ export function createUploads(connection, { abandoned, downloads }) {
     cancelAll: (group) => jobsOf(group).forEach(({ key }) => cancel(key)),
     close() {
       closed = true;
+      if ([...jobs.values()].some(({ state }) => state === "sending"))
+        sayInterrupted();
       [...jobs.values()].forEach(drop);
     },
   };
