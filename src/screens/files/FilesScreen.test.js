@@ -17,7 +17,7 @@ test("a file is uploaded into a new folder and opened, and Back goes up", async 
   phone.files.willPick({ name: "見積.pdf", bytes: "%PDF" });
   await press("Upload");
   await press("Choose file");
-  await press(/見積\.pdf\s*4/);
+  await press("見積.pdf");
   await until(() => phone.files.opened.length > 0);
   expect(String(phone.files.opened[0].bytes)).toBe("%PDF");
 
