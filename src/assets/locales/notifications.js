@@ -20,7 +20,7 @@ export const en = {
   rows: {
     chat: { message: "%{name} sent a message" },
     approval: {
-      requested: "Waiting for your approval",
+      requested: "Your approval was requested",
       approved: "Your application was approved",
       rejected: "%{name} rejected your application",
     },
