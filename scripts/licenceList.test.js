@@ -9,7 +9,7 @@ const shown = JSON.parse(readFileSync(LICENCE_FILE, "utf8"));
 test("the licences in Settings are those of the installed packages", () => {
   assert.ok(
     isDeepStrictEqual(shown, collectLicences()),
-    "Run `node scripts/licences.js` and commit the result.",
+    "Run `npm run licences` and commit the result.",
   );
 });
 
