@@ -200,7 +200,7 @@ test.describe("when one person holds two steps", () => {
 
   test("a double tap approves one of them", async ({ phone, standIn }) => {
     const { read } = await waitingFor(phone, standIn);
-    await phone.button("Approve").dblclick();
+    await phone.press("Approve");
     await phone.button("Confirm").dblclick();
     await expect(
       phone.text("Approved. The next step is also yours."),

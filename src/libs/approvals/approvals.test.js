@@ -162,3 +162,16 @@ test("a decision reaches the lists, Home and the badge at once, and only once", 
     assert.equal(nextToApprove(client, decided).id, queue[index + 1].id);
   }
 });
+
+test("the queue is kept for a dead spot without having been opened", async (t) => {
+  const { phone, connection, staff } = await signedIn(t, "approver");
+  const isKept = ({ id }) =>
+    until(() => listedCopy(connection.cache.client, id));
+  await until(connection.socket.isReady);
+  assert.equal((await isKept(await applyAs(staff))).typeName, "経費精算");
+
+  phone.setNetwork(false);
+  const missed = await applyAs(staff);
+  phone.setNetwork(true);
+  assert.deepEqual((await isKept(missed)).values, TAXI);
+});

@@ -16,15 +16,19 @@ export default {
       client.prefetchQuery(applicationTypesQuery(connection)),
       ...prefetchLists(connection, client),
     ]),
-  attach: (connection) => ({
-    // The badge is always on screen and so always fresh; the lists must match it in the next dead spot.
-    onFrame({ type, targetType }) {
-      if (
-        type === "changed" &&
-        targetType === "application" &&
-        connection.cache
-      )
-        prefetchLists(connection, connection.cache.client);
-    },
-  }),
+  // The badge is always on screen and so always fresh; the lists must match it in the next dead spot.
+  attach(connection) {
+    let hasConnected = false;
+    return {
+      onFrame({ type, targetType }) {
+        const mayHaveChanged =
+          type === "ready"
+            ? hasConnected
+            : type === "changed" && targetType === "application";
+        hasConnected ||= type === "ready";
+        if (mayHaveChanged && connection.cache)
+          prefetchLists(connection, connection.cache.client);
+      },
+    };
+  },
 };
