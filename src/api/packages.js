@@ -5,5 +5,6 @@ export const launchPackage = (request, id) =>
   request({
     method: "POST",
     url: path`/packages/${id}/launch`,
+    data: {},
     reply: launchRecord,
   });
