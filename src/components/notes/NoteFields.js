@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
 import { size, space, themed, typeScale } from "../../assets/theme";
@@ -44,7 +44,7 @@ export function NoteFields({ note, status, errors, autoFocus, onType }) {
   const styles = useStyles();
   const t = useT();
   const body = useRef(null);
-  const [length, setLength] = useState(() => lengthNear(NOTE_LIMIT, note.body));
+  const length = lengthNear(NOTE_LIMIT, note.body);
   return (
     <View style={[styles.page, { paddingBottom: useBottomInset() }]}>
       <View style={styles.head}>
@@ -76,10 +76,7 @@ export function NoteFields({ note, status, errors, autoFocus, onType }) {
         aria-invalid={Boolean(errors?.body)}
         placeholder={t("notes.fields.placeholder")}
         defaultValue={note.body}
-        onChangeText={(text) => {
-          onType({ body: text });
-          setLength(lengthNear(NOTE_LIMIT, text));
-        }}
+        onChangeText={(text) => onType({ body: text })}
         style={styles.body}
       />
     </View>

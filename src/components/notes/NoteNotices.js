@@ -61,5 +61,5 @@ export function NoteNotices({ editor, onOpenOther }) {
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, maxHeight: "40%" },
   content: { paddingHorizontal: space.gutter, paddingTop: space.medium },
-  action: { paddingLeft: 0, maxWidth: "100%" },
+  action: { paddingLeft: 0, paddingRight: space.medium, maxWidth: "100%" },
 });

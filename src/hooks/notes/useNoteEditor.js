@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useT } from "../../assets/locales";
@@ -74,6 +78,7 @@ export function useNoteEditor(copy) {
   const t = useT();
   const ask = useAsk();
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const connection = useConnection();
   const { notes } = connection.parts;
   const state = useCopyState(notes, copy);
@@ -93,13 +98,13 @@ export function useNoteEditor(copy) {
   }, [notes, copy, newer, untouched]);
 
   useEffect(
-    () => navigation.addListener("blur", () => notes.flush(copy)),
+    () => navigation.addListener("beforeRemove", () => notes.flush(copy)),
     [navigation, notes, copy],
   );
 
   useEffect(() => {
-    if (deleted && navigation.isFocused()) navigation.goBack();
-  }, [deleted, navigation]);
+    if (deleted && focused) navigation.goBack();
+  }, [deleted, focused, navigation]);
 
   useLeaveGuard(Boolean(unsent && state.diskError && !deleted));
 

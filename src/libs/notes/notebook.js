@@ -159,7 +159,7 @@ export async function openNotebook(connection) {
       id: copy.id,
       edition: copy.edition,
       baseUpdatedAt: copy.baseUpdatedAt,
-      conflictOf: copy.conflictOf,
+      ...contentOf(copy),
       deleted: copy.deleted,
       typing: Boolean(copy.keepTimer),
       unsent: isUnsent(copy),

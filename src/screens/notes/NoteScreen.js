@@ -29,7 +29,7 @@ function Editor({ copy, isNew, navigation }) {
       />
       <NoteFields
         key={editor.edition}
-        note={copy}
+        note={editor}
         status={editor.status}
         errors={editor.errors}
         autoFocus={isNew && editor.edition === 0}
