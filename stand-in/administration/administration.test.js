@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { en, ja } from "../../src/assets/locales/administration.js";
 import { standInFor } from "../../testing/standIn.js";
 
 async function setUp(t) {
@@ -48,6 +49,12 @@ test("users are paged, and found whatever the width, case or kana", async (t) =>
   assert.deepEqual(await names("例田花子"), ["例田 花子"]);
   assert.deepEqual(await names("２階ﾕﾆｯﾄ　架空"), ["架空 次郎"]);
   assert.deepEqual(await names("%"), []);
+  const [care] = await search("/departments", "介護課", "id");
+  const { items } = await admin.get(`/users?departmentId=${care}`);
+  assert.deepEqual(
+    items.map(({ departmentName }) => departmentName),
+    ["介護課", "1階ユニット", "2階ユニット", "2階ユニット"],
+  );
   assert.deepEqual(await oneByOne("/users"), (await admin.get("/users")).items);
 });
 
@@ -75,9 +82,9 @@ test("departments come in the order of their tree, across pages", async (t) => {
     [
       "事務室 1",
       "事務室/経理係 0",
-      "介護課 1",
+      "介護課 4",
       "介護課/1階ユニット 1",
-      "介護課/2階ユニット 1",
+      "介護課/2階ユニット 2",
     ],
   );
   assert.deepEqual(await search("/departments", "１階ゆにっと", "name"), [
@@ -125,4 +132,24 @@ test("the log is searched by the words that it shows, never by content", async (
   assert.deepEqual(await actors("試野健 Task"), ["試野 健"]);
   assert.deepEqual(await actors(`#${note.id.slice(0, 8)}`), ["試野 健"]);
   assert.deepEqual(await actors("秘密"), []);
+});
+
+test("every action and kind that the app words can be searched by those words", async (t) => {
+  const { standIn, admin, search } = await setUp(t);
+  const { db } = standIn.service.directory.find("sakura");
+  for (const [group, column] of [
+    ["actions", "action"],
+    ["kinds", "targetType"],
+  ])
+    for (const code of Object.keys(en.log[group])) {
+      db.insert("operationLogs", {
+        ...{ id: code, actorId: admin.user.id, targetId: "-", at: "-" },
+        ...{ action: "other", targetType: "other", [column]: code },
+      });
+      for (const { log } of [en, ja]) {
+        const words = log[group][code].replace(/%\{\w+\}(さんが|を)?/g, "");
+        const found = await search("/operation-logs", words, "id");
+        assert.ok(found.includes(code), words);
+      }
+    }
 });

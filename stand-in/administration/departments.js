@@ -10,16 +10,21 @@ const TREE = `(WITH RECURSIVE tree AS (
     FROM tree JOIN departments AS child ON child.parentId = tree.id)
   SELECT * FROM tree) AS tree`;
 
+// The ids of one department and of all beneath it.
+export const branchOf = (root) => `WITH RECURSIVE branch (id) AS (
+    SELECT ${root} UNION ALL SELECT child.id FROM branch JOIN departments AS child ON child.parentId = branch.id)
+  SELECT id FROM branch`;
+
 export const departmentRoutes = [
   {
     method: "GET",
     path: "/departments",
     summary:
-      "Departments in the order of their tree, each with its ancestors' names and its active members",
+      "Departments in the order of their tree, each with its ancestors' names and the number of people in its branch",
     reply: departmentRecord,
     list: ({ tenant }) => ({
       select: `id, name, parentId, ancestors,
-        (SELECT count(*) FROM users WHERE departmentId = tree.id AND active) AS memberCount`,
+        (SELECT count(*) FROM users WHERE departmentId IN (${branchOf("tree.id")})) AS memberCount`,
       from: TREE,
       search: "searchKey",
       orderBy: ["position"],

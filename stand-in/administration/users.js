@@ -9,6 +9,7 @@ import { id } from "../../src/rules/fields.js";
 import { countWaitingOn } from "../approvals/waiting.js";
 import { found, Refusal } from "../core/refusal.js";
 import { endSessions } from "../sessions/tokens.js";
+import { branchOf } from "./departments.js";
 
 const COLUMNS =
   "users.id, email, displayName, role, departmentId, departments.name AS departmentName, active";
@@ -44,7 +45,7 @@ export const userRoutes = [
     list: ({ tenant, query: { departmentId } }) => ({
       select: COLUMNS,
       from: USERS,
-      where: [departmentId && "departmentId = :departmentId"],
+      where: [departmentId && `departmentId IN (${branchOf(":departmentId")})`],
       values: { departmentId },
       search:
         "concat_ws(' ', users.searchKey, lower(email), departments.searchKey)",

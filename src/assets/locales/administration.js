@@ -10,10 +10,10 @@ export const en = {
   members: { one: "1 person", other: "%{count} people" },
   users: {
     one: "User",
-    search: "Name, email or department",
+    search: "Search users",
     empty: "Nobody here yet",
     state: "Account",
-    waiting: "Applications waiting on them",
+    waiting: "Applications waiting",
   },
   departments: { search: "Search departments", empty: "No departments yet" },
   waiting: {
@@ -25,7 +25,7 @@ export const en = {
   deactivate: {
     action: "Deactivate",
     title: "Deactivate %{name}?",
-    message: "They will be signed out of this location on every device.",
+    message: "They lose access to this location at once.",
     done: "%{name} has been deactivated.",
   },
   reactivate: {
@@ -100,7 +100,7 @@ export const ja = {
   deactivate: {
     action: "無効にする",
     title: "%{name}さんを無効にしますか？",
-    message: "すべての端末で、この事業所からログアウトされます。",
+    message: "この事業所をすぐに利用できなくなります。",
     done: "%{name}さんを無効にしました。",
   },
   reactivate: {

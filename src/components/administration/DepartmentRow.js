@@ -25,7 +25,7 @@ export const DepartmentRow = memo(function DepartmentRow({
       bold={isRoot}
       title={name}
       subtitle={ancestors.length > indent ? ancestors.join(" › ") : null}
-      label={[name, ...ancestors, members].join(t("common.separator"))}
+      accessibilityHint={ancestors.join(t("common.separator"))}
       leading={
         <View style={{ marginLeft: indent * space.section }}>
           <Tile

@@ -9,6 +9,8 @@ function Operations() {
   return (
     <SearchedList
       list={useOperationList()}
+      // No row takes focus, so the list must, for a keyboard to scroll it.
+      tabIndex={0}
       placeholder={t("administration.log.search")}
       empty={{
         icon: "receipt-outline",
