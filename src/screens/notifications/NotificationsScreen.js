@@ -7,7 +7,7 @@ import { NotificationRow } from "../../components/notifications/NotificationRow"
 import { PagedList } from "../../components/PagedList";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { useNotifications } from "../../hooks/notifications/useNotifications";
+import { useNotificationList } from "../../hooks/notifications/useNotificationList";
 import { useToday } from "../../hooks/useNow";
 
 const FullDivider = () => <Divider inset={false} />;
@@ -15,7 +15,7 @@ const FullDivider = () => <Divider inset={false} />;
 export function NotificationsScreen() {
   const t = useT();
   const today = useToday();
-  const { list, unread, open, markAllRead } = useNotifications();
+  const { list, unread, open, markAllRead } = useNotificationList();
   const hasRows = list.items.length > 0;
   return (
     <Screen

@@ -6,7 +6,7 @@ import { useConnection } from "../useConnection";
 import { useToast } from "../useFeedback";
 import { usePagedList } from "../useServerData";
 
-export function useNotifications() {
+export function useNotificationList() {
   const connection = useConnection();
   const toast = useToast();
   const followLink = useFollowLink();
