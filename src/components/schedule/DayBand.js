@@ -40,11 +40,11 @@ export function DayBand({ day, me, compact, onOpen }) {
   const more = count > 0 && t("schedule.more", { count });
   return (
     <View style={[styles.band, !compact && styles.wide]}>
-      {shifts.map((part) => {
+      {shifts.map((part, index) => {
         const { name, shortName, hours } = shiftWords(t, part);
         return (
           <Bar
-            key={part.shift.id}
+            key={index}
             tone="teal"
             compact={compact}
             lines={compact ? 1 : 2}
@@ -74,9 +74,9 @@ export function DayBand({ day, me, compact, onOpen }) {
           onPress={() => onOpen(banner, date)}
           style={styles.events}
         >
-          {shown.map((event) => (
+          {shown.map((event, index) => (
             <Bar
-              key={event.id}
+              key={index}
               text={event.title}
               tone={eventTone(event, me)}
               compact={compact}

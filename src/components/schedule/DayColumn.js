@@ -77,9 +77,11 @@ export const DayColumn = memo(function DayColumn({
         />
       ))}
       <FreeSlots {...{ date, metrics, onSlot }} />
-      {/* Keyed by position, so that the next week reuses these views. */}
-      {layOutDay(timed, metrics).map((block, index) => (
-        <Block key={index} {...{ block, date, me, metrics, onOpen }} />
+      {layOutDay(timed, metrics).map((block) => (
+        <Block
+          key={(block.event ?? block.events[0]).id}
+          {...{ block, date, me, metrics, onOpen }}
+        />
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, size, themed } from "../../assets/theme";
@@ -34,6 +35,17 @@ export const WeekdayName = ({ date }) => (
   </GridText>
 );
 
+const Dots = memo(function Dots({ count }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.dots}>
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={styles.dot} />
+      ))}
+    </View>
+  );
+});
+
 export function DayTile({ day, today, chosen, faint, named, onPress }) {
   const styles = useStyles();
   const t = useT();
@@ -62,11 +74,7 @@ export function DayTile({ day, today, chosen, faint, named, onPress }) {
     >
       {named && <WeekdayName date={date} />}
       <DayNumber {...{ date, today, faint }} />
-      <View style={styles.dots}>
-        {events.slice(0, MOST_DOTS).map(({ id }) => (
-          <View key={id} style={styles.dot} />
-        ))}
-      </View>
+      <Dots count={Math.min(events.length, MOST_DOTS)} />
     </Tappable>
   );
 }

@@ -4,7 +4,6 @@ import { useT } from "../../assets/locales";
 import { radius, space, themed } from "../../assets/theme";
 import { japanDate, japanTime, minutesOfDay } from "../../helpers/japanTime";
 import { Refresher } from "../Refresher";
-import { DayColumn } from "./DayColumn";
 import { GUTTER, TIGHT_LINE } from "./gridMetrics";
 import { GridText } from "./GridText";
 import { Swipe } from "./Swipe";
@@ -66,7 +65,7 @@ export function TimeGrid({
   metrics,
   onStep,
   onRefresh,
-  ...column
+  children,
 }) {
   const styles = useStyles();
   const t = useT();
@@ -100,9 +99,7 @@ export function TimeGrid({
       <HourLines hourHeight={hourHeight} />
       <View style={styles.gutter} />
       <Swipe testID="time-grid" onStep={onStep}>
-        {days.map((day, index) => (
-          <DayColumn key={index} {...{ day, metrics }} {...column} />
-        ))}
+        {children}
         <NowLine {...{ now, days, heightOf }} />
       </Swipe>
     </ScrollView>

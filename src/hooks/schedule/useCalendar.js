@@ -1,6 +1,6 @@
 import { useQueries } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
-import { addDays, addMonths } from "../../helpers/japanTime";
+import { useDeferredValue, useEffect, useMemo } from "react";
+import { addDays, addMonths, startOfWeek } from "../../helpers/japanTime";
 import { shiftsQuery, weekQuery } from "../../libs/schedule/queries";
 import {
   calendarDays,
@@ -34,19 +34,8 @@ const inScope = (events, scope, me) =>
 export function useWeek(weekStart, date, scope) {
   const me = useMe();
   const connection = useConnection();
-  const { client } = useCache();
   const events = useRecord(weekQuery(connection, weekStart));
   const shifts = useRecord(shiftsQuery(connection, date));
-  const loaded = events.data !== undefined;
-
-  useEffect(() => {
-    if (!loaded) return;
-    for (const step of [7, -7]) {
-      client.prefetchQuery(weekQuery(connection, addDays(weekStart, step)));
-      client.prefetchQuery(shiftsQuery(connection, addDays(date, step)));
-    }
-  }, [client, connection, loaded, weekStart, date]);
-
   const days = useMemo(
     () =>
       calendarDays(
@@ -58,10 +47,25 @@ export function useWeek(weekStart, date, scope) {
   );
   return {
     days,
-    loaded,
+    loaded: events.data !== undefined,
     error: events.error ?? shifts.error,
     refresh: () => Promise.all([events.refresh(), shifts.refresh()]),
   };
+}
+
+// Waits until `date` is on screen.
+export function usePrefetchedNeighbours(date, firstWeekday) {
+  const connection = useConnection();
+  const { client } = useCache();
+  const settled = useDeferredValue(date);
+  useEffect(() => {
+    for (const day of [addDays(settled, 7), addDays(settled, -7)]) {
+      client.prefetchQuery(
+        weekQuery(connection, startOfWeek(day, firstWeekday)),
+      );
+      client.prefetchQuery(shiftsQuery(connection, day));
+    }
+  }, [client, connection, settled, firstWeekday]);
 }
 
 const mergeWeeks = (weeks) => ({

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useT } from "../../assets/locales";
-import { size, space } from "../../assets/theme";
+import { size } from "../../assets/theme";
 import { IconButton } from "../../components/Button";
 import { CalendarHead } from "../../components/schedule/CalendarHead";
 import { gridMetrics } from "../../components/schedule/gridMetrics";
@@ -10,47 +10,33 @@ import { GridStatus } from "../../components/schedule/GridStatus";
 import { Stepper } from "../../components/schedule/Stepper";
 import { TimeGrid } from "../../components/schedule/TimeGrid";
 import { Screen } from "../../components/Screen";
-import { Segments } from "../../components/Segments";
 import {
   deviceIsInJapanTime,
   japanDate,
   startOfWeek,
 } from "../../helpers/japanTime";
-import { useScheduleChoices, useWeek } from "../../hooks/schedule/useCalendar";
+import {
+  usePrefetchedNeighbours,
+  useScheduleChoices,
+  useWeek,
+} from "../../hooks/schedule/useCalendar";
 import { useChosenDate } from "../../hooks/schedule/useChosenDate";
 import { useMe } from "../../hooks/useConnection";
 import { useMinute } from "../../hooks/useNow";
 import { EventsSheet } from "./EventsSheet";
 import { MonthSheet } from "./MonthSheet";
-
-const VIEWS_WIDTH = 112;
-const SCOPES_WIDTH = 168;
-
-function Choice({ name, values, width, ...segments }) {
-  const { fontScale } = useWindowDimensions();
-  const t = useT();
-  return (
-    <Segments
-      role="radio"
-      label={t(`schedule.${name}.label`)}
-      options={values.map((value) => ({
-        value,
-        title: t(`schedule.${name}.${value}`),
-      }))}
-      style={[styles.choice, { flexBasis: width * fontScale }]}
-      {...segments}
-    />
-  );
-}
+import { Pages } from "./Pages";
+import { ViewChoices } from "./ViewChoices";
 
 export function ScheduleScreen({ navigation }) {
   const t = useT();
   const me = useMe();
   const now = useMinute();
   const today = japanDate(now);
-  const { view, scope, firstWeekday, setView, setScope } = useScheduleChoices();
+  const { view, scope, firstWeekday, setView } = useScheduleChoices();
   const { date, returns, goTo, goToToday, move } = useChosenDate(today);
   const week = useWeek(startOfWeek(date, firstWeekday), date, scope);
+  usePrefetchedNeighbours(date, firstWeekday);
   const [choosingDate, setChoosingDate] = useState(false);
   const [bundle, setBundle] = useState(null);
 
@@ -105,22 +91,7 @@ export function ScheduleScreen({ navigation }) {
           onStep={step}
           onChoose={() => setChoosingDate(true)}
         />
-        <View style={styles.choices}>
-          <Choice
-            name="views"
-            values={["day", "week"]}
-            value={view}
-            onChange={setView}
-            width={VIEWS_WIDTH}
-          />
-          <Choice
-            name="scopes"
-            values={["mine", "all"]}
-            value={scope}
-            onChange={setScope}
-            width={SCOPES_WIDTH}
-          />
-        </View>
+        <ViewChoices />
         <CalendarHead
           {...{ days, date, today, me, compact }}
           week={week.days}
@@ -133,13 +104,18 @@ export function ScheduleScreen({ navigation }) {
         />
         <View style={styles.body}>
           <TimeGrid
-            {...{ days, now, me, metrics }}
+            {...{ days, now, metrics }}
             anchor={[returns, compact || [date, week.loaded]].join()}
             onStep={step}
             onRefresh={week.refresh}
-            onOpen={openEvents}
-            onSlot={create}
-          />
+          >
+            <Pages
+              key={view}
+              {...{ date, firstWeekday, scope, me, metrics }}
+              onOpen={openEvents}
+              onSlot={create}
+            />
+          </TimeGrid>
           <GridStatus
             week={week}
             empty={days.every(({ events }) => events.length === 0)}
@@ -172,11 +148,4 @@ export function ScheduleScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  choice: { flexGrow: 1, flexShrink: 1 },
-  choices: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: space.small,
-    paddingHorizontal: space.medium,
-  },
 });
