@@ -19,8 +19,7 @@ async function openSchedule(phone, now = "2027-01-06T09:10") {
 const choose = (phone, name) => phone.role("radio", name).click();
 const stored = async (account) => (await account.get("/events")).items;
 
-async function swipe(phone, from, to) {
-  const y = 600;
+async function swipe(phone, from, to, y = 600) {
   await phone.page.mouse.move(from, y);
   await phone.page.mouse.down();
   await phone.page.mouse.move(to, y, { steps: 8 });
@@ -151,6 +150,9 @@ test("swipes, steps and the month sheet move through days and weeks, and the nex
   await expect(chosen).toHaveAccessibleName("Thu 7 January");
   await swipe(phone, 120, 320);
   await expect(chosen).toHaveAccessibleName(/6 January.*Today/);
+  const tiles = await phone.page.getByTestId("day-tiles").boundingBox();
+  await swipe(phone, 320, 120, tiles.y + tiles.height / 2);
+  await expect(chosen).toHaveAccessibleName(/^Wed 13 January/);
   await phone.press(/Choose a date/);
   await phone.press("Next month");
   await phone.press("Thu, February 11, National Foundation Day");

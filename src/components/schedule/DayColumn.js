@@ -5,6 +5,7 @@ import { layOutDay } from "../../rules/dayLayout";
 import { formatClock } from "../../rules/scheduleWording";
 import { MINUTES_IN_DAY } from "../../rules/shifts";
 import { Block } from "./Block";
+import { useUnlessSwiping } from "./Swipe";
 
 const SLOT = 30;
 const TAP_SLOP = 10;
@@ -64,6 +65,7 @@ export const DayColumn = memo(function DayColumn({
   onSlot,
 }) {
   const styles = useStyles();
+  const open = useUnlessSwiping(onOpen);
   const { heightOf } = metrics;
   return (
     <View style={[styles.column, { height: heightOf(MINUTES_IN_DAY) }]}>
@@ -80,7 +82,8 @@ export const DayColumn = memo(function DayColumn({
       {layOutDay(timed, metrics).map((block) => (
         <Block
           key={(block.event ?? block.events[0]).id}
-          {...{ block, date, me, metrics, onOpen }}
+          {...{ block, date, me, metrics }}
+          onOpen={open}
         />
       ))}
     </View>

@@ -8,6 +8,7 @@ import { calendarDay, weekdayOf } from "../../helpers/japanTime";
 import { kindOfDay } from "../../rules/calendar";
 import { Tappable } from "../Tappable";
 import { GridText } from "./GridText";
+import { useUnlessSwiping } from "./Swipe";
 import { spoken } from "./wording";
 
 const MOST_DOTS = 3;
@@ -49,6 +50,7 @@ const Dots = memo(function Dots({ count }) {
 export function DayTile({ day, today, chosen, faint, named, onPress }) {
   const styles = useStyles();
   const t = useT();
+  const choose = useUnlessSwiping(onPress);
   const { date, events } = day;
   // Voice control needs the weekday and the number in the order that the tile shows them.
   const name = named
@@ -69,7 +71,7 @@ export function DayTile({ day, today, chosen, faint, named, onPress }) {
       )}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
-      onPress={() => onPress(date)}
+      onPress={() => choose(date)}
       style={[styles.tile, chosen && styles.chosen]}
     >
       {named && <WeekdayName date={date} />}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { createContext, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -16,10 +16,19 @@ const ENTRY = 48;
 const SETTLE = { duration: 160 };
 const AT_ONCE = { duration: 0 };
 
+const SwipingContext = createContext(null);
+
+// A mouse ends a swipe with a click on whatever it started on.
+export function useUnlessSwiping(onPress) {
+  const swiping = useContext(SwipingContext);
+  return (...details) => swiping?.get() || onPress(...details);
+}
+
 // Follows a sideways swipe, which calls onStep(1) for the next page or onStep(-1) for the previous one.
 export function Swipe({ onStep, testID, children }) {
   const offset = useSharedValue(0);
-  const [dragging, setDragging] = useState(false);
+  const swiping = useSharedValue(false);
+  const settle = () => setTimeout(() => swiping.set(false), SETTLE.duration);
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
@@ -27,7 +36,7 @@ export function Swipe({ onStep, testID, children }) {
     .withTestId(testID)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(setDragging, true))
+    .onStart(() => swiping.set(true))
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, completed) => {
       const step = -Math.sign(translationX);
@@ -36,7 +45,7 @@ export function Swipe({ onStep, testID, children }) {
         (Math.abs(translationX) > FAR_ENOUGH ||
           velocityX * -step > FAST_ENOUGH);
       if (steps) scheduleOnRN(onStep, step);
-      scheduleOnRN(setDragging, false);
+      scheduleOnRN(settle);
       offset.set(
         withSequence(
           withTiming(steps ? step * ENTRY : translationX, AT_ONCE),
@@ -48,10 +57,8 @@ export function Swipe({ onStep, testID, children }) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} testID={testID} style={styles.window}>
         <Animated.View style={[styles.page, following]}>
-          {children}
+          <SwipingContext value={swiping}>{children}</SwipingContext>
         </Animated.View>
-        {/* A mouse released over what it pressed would click it. */}
-        {dragging && <View style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

@@ -10,7 +10,7 @@ import { Swipe } from "./Swipe";
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 const WORKDAY_START = 8 * 60;
-const LEAD_IN = 30;
+const LEAD_IN = 15;
 const PAST_SHOWN = { day: 120, week: 7 * 60 };
 
 const HourLines = memo(function HourLines({ hourHeight }) {
@@ -73,7 +73,8 @@ export function TimeGrid({
   const { heightOf, hourHeight, compact } = metrics;
 
   function reveal() {
-    const y = heightOf(Math.max(0, minuteToShow(days, now, compact) - LEAD_IN));
+    const minute = minuteToShow(days, now, compact);
+    const y = heightOf(Math.max(0, minute - (minute % 60) - LEAD_IN));
     scroller.current.scrollTo({ y, animated: false });
   }
 
