@@ -1,5 +1,7 @@
 import { addDays, HOUR } from "../../src/helpers/japanTime.js";
 import { CAST } from "../demo/cast.js";
+import { addDemoFile } from "../files/attachments.js";
+import { pdfOf } from "../files/demoContent.js";
 import { derivedId } from "../seed/ids.js";
 import { createDraft, decide, submit, withdraw } from "./workflow.js";
 
@@ -61,7 +63,7 @@ const TYPES = {
 };
 
 // Each is [type, applicant, hours ago, values, what happened after the draft].
-const stories = (day) => [
+const stories = (day, receipt) => [
   [
     "purchase",
     "visitor",
@@ -101,7 +103,12 @@ const stories = (day) => [
     "expense",
     "driver",
     28,
-    { purpose: "送迎車のガソリン代", amount: 6420, date: day(-2) },
+    {
+      purpose: "送迎車のガソリン代",
+      amount: 6420,
+      date: day(-2),
+      receipt: [receipt.id],
+    },
     ["submit"],
   ],
   [
@@ -135,8 +142,16 @@ export function demo(context) {
       approverChain: chain.map((who) => CAST[who].id),
     });
 
-  for (const [type, applicant, hoursAgo, values, events] of stories((days) =>
-    addDays(context.today, days),
+  const receipt = addDemoFile(context, {
+    name: "領収書.pdf",
+    ownerId: CAST.driver.id,
+    purpose: "application",
+    bytes: pdfOf("領収書（見本）", "レギュラーガソリン", "合計 6,420円"),
+  });
+  const day = (days) => addDays(context.today, days);
+  for (const [type, applicant, hoursAgo, values, events] of stories(
+    day,
+    receipt,
   )) {
     const actingAs = (who, hoursLater = 0) => ({
       ...context,

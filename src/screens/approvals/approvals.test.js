@@ -26,10 +26,10 @@ test("an approver rejects with a comment, then saves and deletes a draft", async
 
   await press("Back");
   await press("New application");
-  await press(/経費精算.*→/);
+  await press("経費精算");
   await type("金額", "￥９８０");
   await press("Save draft");
-  await press(/Draft.*980円/);
+  await press("980円");
   await press("Delete draft");
   await press("Delete");
   expect(await screen.findByText("No applications")).toBeOnTheScreen();
