@@ -153,6 +153,10 @@ export async function createWorld({ users, speed, withoutDeduplication }) {
         port,
         seed: undefined,
       });
+      // The first calls may go down kept-alive connections to the stand-in that has just closed.
+      await until(() =>
+        world.standIn.control("clear-faults").catch(() => null),
+      );
     },
     async close() {
       for (const { phone } of world.people) phone.kill();

@@ -1,7 +1,23 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Modal, Platform, Pressable, View } from "react-native";
 import { size, themed } from "../assets/theme";
 import { KeyboardAvoidingView } from "../platform/keyboard";
+
+const DOUBLE_TAP = 400;
+
+// The second half of a double tap on whatever opened the overlay lands here, and must not close it.
+function Scrim({ onPress }) {
+  const styles = useStyles();
+  const [shownAt] = useState(Date.now);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      style={styles.scrim}
+      onPress={() => Date.now() - shownAt > DOUBLE_TAP && onPress()}
+    />
+  );
+}
 
 // iOS cannot present a picker or another modal until this one has gone, and `onGone` says when it has.
 export function Overlay({ visible, label, onClose, onGone, style, children }) {
@@ -25,12 +41,7 @@ export function Overlay({ visible, label, onClose, onGone, style, children }) {
       onRequestClose={onClose}
       onDismiss={Platform.OS === "ios" ? onGone : undefined}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={styles.scrim}
-        onPress={onClose}
-      />
+      <Scrim onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View style={[styles.content, style]}>{children}</View>
       </KeyboardAvoidingView>
