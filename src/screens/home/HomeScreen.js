@@ -95,7 +95,7 @@ export function HomeScreen({ navigation }) {
   const day = { now, today, navigation };
   const open = {
     notifications: () => navigation.navigate("Notifications"),
-    events: () => navigation.navigate("Schedule"),
+    events: () => navigation.navigate("Schedule", { date: today }),
     tasks: () => navigation.navigate("Tasks"),
     approvals: () => navigation.navigate("Approvals", { show: "toApprove" }),
   };
