@@ -51,10 +51,11 @@ export function MoreScreen({ navigation }) {
             title={user.displayName}
             subtitle={user.email}
             leading={<Avatar person={user} size={52} />}
-            trailing={
+          >
+            <Wrap>
               <Pill tone="soft" text={t(`common.roles.${user.role}`)} />
-            }
-          />
+            </Wrap>
+          </Row>
         </RowGroup>
         {GROUPS.filter(({ shownTo }) => shownTo?.(user) ?? true).map(
           ({ title, entries }) => (
