@@ -134,7 +134,7 @@ export const ja = {
   },
   shift: "シフト",
   morningAfter: "明け",
-  morningAfterShort: "明け",
+  morningAfterShort: "〜%{time}",
   shiftUntil: "%{time}まで",
   roster: {
     title: "勤務表",
