@@ -154,12 +154,17 @@ export function createUploads(connection, { abandoned, downloads }) {
   return {
     subscribe: changes.subscribe,
     itemsOf: (group) => views.get(group) ?? NONE,
+    groups: () => [...new Set([...jobs.values()].map(({ group }) => group))],
     deliverTo: (group, receive) => void receivers.set(group, receive),
     add,
     start: (group) => enqueue(group, jobsOf(group)),
     retry,
     cancel,
-    cancelAll: (group) => jobsOf(group).forEach(({ key }) => cancel(key)),
+    // Also the trays under it: a form's name covers those of its fields.
+    cancelAll(group) {
+      for (const job of jobs.values())
+        if (`${job.group}:`.startsWith(`${group}:`)) cancel(job.key);
+    },
     close() {
       closed = true;
       if ([...jobs.values()].some(({ state }) => state === "sending"))
