@@ -8,12 +8,17 @@ import { useDraftKeeper } from "./useDraft";
 import { useAsk } from "./useFeedback";
 import { useWrite } from "./useWrite";
 
-const differences = (next, base) =>
-  Object.fromEntries(
-    Object.entries(next).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(base[name]),
-    ),
+// Fields that belong `together` change together, so half of them never meets someone else's other half.
+function changesBetween(next, base, together) {
+  const changed = Object.keys(next).filter(
+    (name) => JSON.stringify(next[name]) !== JSON.stringify(base[name]),
   );
+  if (changed.some((name) => together.includes(name)))
+    changed.push(...together);
+  return Object.fromEntries(
+    Object.entries(next).filter(([name]) => changed.includes(name)),
+  );
+}
 
 const isEmpty = (object) => Object.keys(object).length === 0;
 
@@ -24,6 +29,7 @@ export function useRecordForm({
   initial,
   draftName,
   schema,
+  together = [],
   toRecord = (values) => values,
   create,
   update,
@@ -48,6 +54,8 @@ export function useRecordForm({
     attempt: start.draft?.attempt,
     saved: false,
   });
+
+  const differences = (next, base) => changesBetween(next, base, together);
 
   function keepDraft() {
     const { values: now, attempt } = latest.current;
