@@ -1,5 +1,12 @@
 import { ActivityIndicator, View } from "react-native";
-import { radius, size, space, themed, usePalette } from "../assets/theme";
+import {
+  LARGEST_BAR_TEXT,
+  radius,
+  size,
+  space,
+  themed,
+  usePalette,
+} from "../assets/theme";
 import { CountBadge } from "./CountBadge";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
@@ -13,12 +20,14 @@ const INK = {
   link: "accentText",
 };
 
+// `inBar` is for a button that does not scroll with the content.
 export function Button({
   title,
   label = title,
   kind = "primary",
   icon,
   busy,
+  inBar,
   onPress,
   style,
   ...props
@@ -38,7 +47,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={INK[kind]} />
       )}
-      <Text type="section" color={INK[kind]} center style={styles.title}>
+      <Text
+        type="section"
+        color={INK[kind]}
+        center
+        maxFontSizeMultiplier={inBar ? LARGEST_BAR_TEXT : undefined}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Tappable>
@@ -47,11 +62,18 @@ export function Button({
 
 export function IconButton({ icon, color = "text", count, style, ...props }) {
   const styles = useStyles();
-  return (
+  const button = (
     <Tappable {...props} style={[styles.iconButton, style]}>
       <Icon name={icon} color={color} />
-      {count > 0 && <CountBadge count={count} style={styles.count} />}
     </Tappable>
+  );
+  if (count === undefined) return button;
+  // Beside the button, where a screen reader finds the count and the button keeps one name.
+  return (
+    <View>
+      {button}
+      <CountBadge count={count} style={styles.count} />
+    </View>
   );
 }
 
@@ -60,7 +82,7 @@ export function FloatingButton({ bottomInset = 0, ...props }) {
   const styles = useStyles();
   return (
     <View style={[styles.floating, { bottom: space.gutter + bottomInset }]}>
-      <Button icon="add" {...props} />
+      <Button inBar icon="add" {...props} />
     </View>
   );
 }
@@ -88,7 +110,7 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  count: { position: "absolute", top: 3, left: 22 },
+  count: { position: "absolute", top: 3, right: 2, pointerEvents: "none" },
   floating: {
     position: "absolute",
     right: space.gutter,

@@ -56,9 +56,10 @@ const useStyles = themed((palette) => ({
   inset: { marginLeft: space.gutter + size.tile + space.medium },
   heading: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     paddingLeft: space.tiny,
   },
   plainHeading: { paddingBottom: space.small },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

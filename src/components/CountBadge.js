@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { radius, themed } from "../assets/theme";
+import { LARGEST_BAR_TEXT, radius, themed } from "../assets/theme";
 import { formatCount } from "../helpers/format";
 import { Text } from "./Text";
 
@@ -8,7 +8,12 @@ export function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text type="tiny" bold color="onFill" maxFontSizeMultiplier={1.3}>
+      <Text
+        type="tiny"
+        bold
+        color="onFill"
+        maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+      >
         {formatCount(count)}
       </Text>
     </View>

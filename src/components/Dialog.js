@@ -1,10 +1,12 @@
 import { ScrollView, View } from "react-native";
 import { useT } from "../assets/locales";
-import { radius, space, themed } from "../assets/theme";
+import { radius, space, textScale, themed } from "../assets/theme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { Tile } from "./Tile";
+
+const NARROWEST_BUTTON = 110;
 
 export function Dialog({
   visible,
@@ -22,6 +24,7 @@ export function Dialog({
 }) {
   const styles = useStyles();
   const t = useT();
+  const button = [styles.button, { flexBasis: NARROWEST_BUTTON * textScale() }];
   return (
     <Overlay
       {...{ visible, onClose, onGone }}
@@ -57,14 +60,14 @@ export function Dialog({
             kind="secondary"
             title={cancel ?? t("common.cancel")}
             onPress={onClose}
-            style={styles.button}
+            style={button}
           />
           <Button
             kind={danger ? "danger" : "primary"}
             title={action ?? t("common.confirm")}
             busy={busy}
             onPress={onConfirm}
-            style={styles.button}
+            style={button}
           />
         </View>
       </ScrollView>
@@ -86,5 +89,5 @@ const useStyles = themed((palette) => ({
   content: { padding: space.section, gap: space.gutter },
   words: { alignItems: "center", gap: space.small },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
-  button: { flexGrow: 1, flexBasis: 110, paddingHorizontal: space.small },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.small },
 }));

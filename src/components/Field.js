@@ -24,7 +24,7 @@ export function Field({
   return (
     <View style={[styles.field, style]}>
       {label && (
-        <View style={styles.line}>
+        <View style={[styles.line, styles.wrapping]}>
           <Text type="label" style={styles.label}>
             {label}
           </Text>
@@ -59,12 +59,11 @@ export function useFieldBox({ error, focused, pill }) {
   ];
 }
 
-export function FieldValue({ text, placeholder, icon, leading }) {
+export function FieldValue({ text, placeholder, icon }) {
   const styles = useStyles();
   const t = useT();
   return (
     <>
-      {leading}
       <Text
         type="row"
         color={text ? "text" : "placeholder"}
@@ -87,16 +86,22 @@ export function ChoiceField({
   onPress,
   ...field
 }) {
+  const t = useT();
+  const styles = useStyles();
   const box = useFieldBox(field);
+  const shown = text || (placeholder ?? t("common.notSet"));
   return (
     <Field {...field}>
-      <Tappable
-        label={[field.label, text].filter(Boolean).join(" ")}
-        onPress={onPress}
-        style={box}
-      >
-        <FieldValue {...{ text, placeholder, icon, leading }} />
-      </Tappable>
+      <View style={box}>
+        {leading}
+        <Tappable
+          label={[field.label, shown].filter(Boolean).join(" ")}
+          onPress={onPress}
+          style={styles.choice}
+        >
+          <FieldValue {...{ text, placeholder, icon }} />
+        </Tappable>
+      </View>
     </Field>
   );
 }
@@ -104,6 +109,7 @@ export function ChoiceField({
 const useStyles = themed((palette) => ({
   field: { gap: 6 },
   line: { flexDirection: "row", alignItems: "center", gap: space.small },
+  wrapping: { flexWrap: "wrap", rowGap: 0 },
   label: { flexShrink: 1 },
   message: { flex: 1 },
   box: {
@@ -128,5 +134,12 @@ const useStyles = themed((palette) => ({
     boxShadow: `0 0 0 1px ${palette.accent}`,
   },
   wrong: { borderColor: palette.danger },
+  choice: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    gap: space.small,
+  },
   value: { flex: 1, paddingVertical: space.tiny },
 }));

@@ -9,8 +9,9 @@ export function FormFooter({ form, module }) {
     form.failure ?? (Object.keys(form.errors).length > 0 && "invalid");
   return (
     <>
-      <Notice text={problem && t.error(problem, { module })} />
+      <Notice inBar text={problem && t.error(problem, { module })} />
       <Button
+        inBar
         title={t("common.save")}
         busy={form.saving}
         onPress={form.submit}

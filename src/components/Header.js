@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../assets/locales";
 import {
   identityTone,
+  LARGEST_BAR_TEXT,
   radius,
   size,
   space,
@@ -13,8 +14,6 @@ import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
-
-const LARGEST_TEXT = 1.4;
 
 export function Header({
   title,
@@ -35,7 +34,7 @@ export function Header({
       role="heading"
       aria-level={1}
       numberOfLines={1}
-      maxFontSizeMultiplier={LARGEST_TEXT}
+      maxFontSizeMultiplier={LARGEST_BAR_TEXT}
       style={styles.title}
     >
       {title}
@@ -55,7 +54,7 @@ export function Header({
         type="meta"
         color="secondary"
         numberOfLines={1}
-        maxFontSizeMultiplier={LARGEST_TEXT}
+        maxFontSizeMultiplier={LARGEST_BAR_TEXT}
         style={styles.name}
       >
         {location.name}
@@ -110,7 +109,6 @@ const useStyles = themed((palette) => ({
   side: {
     flexGrow: 1,
     flexShrink: 0,
-    flexBasis: 0,
     minWidth: size.target,
     flexDirection: "row",
     alignItems: "center",
@@ -118,7 +116,6 @@ const useStyles = themed((palette) => ({
   actions: { justifyContent: "flex-end" },
   middle: {
     flexShrink: 1,
-    maxWidth: "56%",
     minHeight: size.control,
     alignItems: "center",
     justifyContent: "center",

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { radius, space, usePalette } from "../assets/theme";
+import { LARGEST_BAR_TEXT, radius, space, usePalette } from "../assets/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -7,6 +7,7 @@ export function Notice({
   text,
   tone = "danger",
   icon = tone === "danger" ? "alert-circle" : "information-circle",
+  inBar,
   children,
 }) {
   const palette = usePalette();
@@ -18,7 +19,12 @@ export function Notice({
     >
       <Icon name={icon} size={20} tone={tone} />
       <View style={styles.words}>
-        <Text tone={tone}>{text}</Text>
+        <Text
+          tone={tone}
+          maxFontSizeMultiplier={inBar ? LARGEST_BAR_TEXT : undefined}
+        >
+          {text}
+        </Text>
         {children}
       </View>
     </View>

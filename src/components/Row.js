@@ -1,13 +1,14 @@
 import { Pressable, View } from "react-native";
-import { size, space, themed } from "../assets/theme";
+import { hasLargeText, size, space, themed } from "../assets/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-// `before` and `after` hold controls of their own, outside the row's button.
+// `before` and `after` hold controls of their own, outside the row's button. `value` is words at its end, `trailing` a mark.
 export function Row({
   title,
   subtitle,
   leading,
+  value,
   trailing,
   before,
   after,
@@ -16,13 +17,15 @@ export function Row({
   selected,
   color,
   bold,
-  lines = 2,
+  lines = hasLargeText() ? 4 : 2,
   label,
   role = "button",
   onPress,
   ...props
 }) {
   const styles = useStyles();
+  // Large text needs the row's whole width, so nothing stands beside it that can go below or be spared.
+  const large = hasLargeText();
   const content = (
     <>
       {leading}
@@ -36,15 +39,18 @@ export function Row({
           </Text>
         ) : null}
         {children}
+        {large && value ? <Wrap>{value}</Wrap> : null}
       </View>
+      {!large && value}
       {trailing}
-      {chevron && (
+      {chevron && !large && (
         <Icon name="chevron-forward" size={18} color="strongBorder" />
       )}
     </>
   );
   const main = [
     styles.main,
+    large && styles.tight,
     before && styles.afterControl,
     after && styles.beforeControl,
   ];
@@ -86,6 +92,7 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: 10,
   },
+  tight: { gap: space.small, paddingHorizontal: space.medium },
   afterControl: { paddingLeft: space.tiny },
   beforeControl: { paddingRight: space.tiny },
   pressed: { backgroundColor: palette.pressed },

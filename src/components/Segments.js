@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { radius, size, space, themed } from "../assets/theme";
+import { LARGEST_BAR_TEXT, radius, size, space, themed } from "../assets/theme";
 import { SlidingThumb } from "./SlidingThumb";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -39,7 +39,12 @@ export function Segments({
               onPress={() => onChange(option.value)}
               style={styles.slot}
             >
-              <Text type="label" center color={chosen ? "text" : "secondary"}>
+              <Text
+                type="label"
+                center
+                maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+                color={chosen ? "text" : "secondary"}
+              >
                 {option.title}
                 {option.count > 0 && (
                   <Text

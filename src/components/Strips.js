@@ -1,9 +1,13 @@
 import { View } from "react-native";
 import { useT } from "../assets/locales";
-import { size, space, themed } from "../assets/theme";
+import { LARGEST_BAR_TEXT, size, space, themed } from "../assets/theme";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+
+const StripText = (props) => (
+  <Text {...props} maxFontSizeMultiplier={LARGEST_BAR_TEXT} />
+);
 
 export function OfflineStrip({ lastUpdated, unsent }) {
   const styles = useStyles();
@@ -11,18 +15,18 @@ export function OfflineStrip({ lastUpdated, unsent }) {
   return (
     <View aria-live="polite" style={styles.offline}>
       <Icon name="cloud-offline-outline" size={14} color="onStrip" />
-      <Text type="tag" color="onStrip">
+      <StripText type="tag" color="onStrip">
         {t("common.offline")}
-      </Text>
+      </StripText>
       {lastUpdated && (
-        <Text type="meta" color="onStrip">
+        <StripText type="meta" color="onStrip">
           {t("common.lastUpdated", { time: lastUpdated })}
-        </Text>
+        </StripText>
       )}
       {unsent > 0 && (
-        <Text type="meta" color="onStrip">
+        <StripText type="meta" color="onStrip">
           {t("common.unsentCount", { count: unsent })}
-        </Text>
+        </StripText>
       )}
     </View>
   );
@@ -32,23 +36,13 @@ export function ActionStrip({ text, action, onPress }) {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <Text
-        type="tiny"
-        tone="warning"
-        maxFontSizeMultiplier={1.4}
-        style={styles.text}
-      >
+      <StripText type="tiny" tone="warning" style={styles.text}>
         {text}
-      </Text>
+      </StripText>
       <Tappable onPress={onPress} style={styles.action}>
-        <Text
-          type="tag"
-          tone="warning"
-          maxFontSizeMultiplier={1.4}
-          style={styles.underlined}
-        >
+        <StripText type="tag" tone="warning" style={styles.underlined}>
           {action}
-        </Text>
+        </StripText>
       </Tappable>
     </View>
   );

@@ -1,7 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 import { TextInput, View } from "react-native";
 import { useT } from "../assets/locales";
-import { size, space, themed, typeScale, usePalette } from "../assets/theme";
+import {
+  LARGEST_BAR_TEXT,
+  size,
+  space,
+  themed,
+  typeScale,
+  usePalette,
+} from "../assets/theme";
 import { countCharacters } from "../helpers/typedInput";
 import { IconButton } from "./Button";
 import { Field, useFieldBox } from "./Field";
@@ -117,6 +124,7 @@ export function SearchField({ onSearch, placeholder, ...props }) {
       ref={input}
       aria-label={t("common.search")}
       placeholder={placeholder ?? t("common.search")}
+      maxFontSizeMultiplier={LARGEST_BAR_TEXT}
       enterKeyHint="search"
       autoCapitalize="none"
       leading={<Icon name="search" size={18} />}

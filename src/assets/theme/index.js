@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { StyleSheet } from "react-native";
+import { Dimensions, StyleSheet } from "react-native";
 import { light } from "./palettes";
 
 export const space = {
@@ -49,6 +49,13 @@ export const typeScale = {
   tag: type(12, true),
   tiny: type(11),
 };
+
+// Bars, and whatever else stays put over the content, grow no further, so that the content keeps its room.
+export const LARGEST_BAR_TEXT = 1.3;
+
+export const textScale = () => Dimensions.get("window").fontScale;
+
+export const hasLargeText = () => textScale() > LARGEST_BAR_TEXT;
 
 const IDENTITY_TONES = ["teal", "blue", "violet", "pink", "success", "warning"];
 

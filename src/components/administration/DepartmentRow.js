@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
+import { space, textScale } from "../../assets/theme";
 import { Row } from "../Row";
 import { Text } from "../Text";
 import { Tile } from "../Tile";
@@ -27,14 +27,14 @@ export const DepartmentRow = memo(function DepartmentRow({
       subtitle={ancestors.length > indent ? ancestors.join(" › ") : null}
       accessibilityHint={ancestors.join(t("common.separator"))}
       leading={
-        <View style={{ marginLeft: indent * space.section }}>
+        <View style={{ marginLeft: (indent * space.section) / textScale() }}>
           <Tile
             icon={isRoot ? "business-outline" : "return-down-forward-outline"}
             tone={isRoot ? "teal" : "neutral"}
           />
         </View>
       }
-      trailing={
+      value={
         <Text type="meta" color="secondary">
           {members}
         </Text>

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
+import { hasLargeText, space } from "../../assets/theme";
 import { PACKAGE_IDS } from "../../rules/packages";
 import { Card } from "../Card";
 import { Tappable } from "../Tappable";
@@ -29,7 +29,7 @@ export function PackageTile({ id, onPress }) {
   const t = useT();
   const [icon, tone] = PACKAGE_IDS.includes(id) ? LOOKS[id] : GENERIC_LOOK;
   return (
-    <Card style={styles.card}>
+    <Card style={{ width: hasLargeText() ? "100%" : "48%" }}>
       <Tappable onPress={onPress} style={styles.tile}>
         <Tile icon={icon} tone={tone} size={48} />
         <Text type="section">{packageName(id, t)}</Text>
@@ -39,6 +39,5 @@ export function PackageTile({ id, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: "48%" },
   tile: { flexGrow: 1, padding: space.gutter, gap: space.medium },
 });

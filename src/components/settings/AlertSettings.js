@@ -29,9 +29,9 @@ export function AlertSettings({ allowed, isDemo, onTest }) {
         <Row
           title={t("settings.alerts.state")}
           subtitle={t(`settings.alerts.${isDemo ? "inDemo" : "whileRunning"}`)}
-          lines={4}
+          lines={0}
           leading={<Tile icon="notifications-outline" />}
-          trailing={
+          value={
             on !== undefined && (
               <Pill
                 tone={on ? "success" : "neutral"}

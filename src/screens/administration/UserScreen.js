@@ -46,7 +46,7 @@ function Account({ id }) {
             <UserRow user={user} />
             <Row
               title={t("administration.users.state")}
-              trailing={
+              value={
                 <Pill
                   tone={user.active ? "success" : "danger"}
                   text={t(
@@ -57,7 +57,7 @@ function Account({ id }) {
             />
             <Row
               title={t("administration.users.waiting")}
-              trailing={<Text bold>{user.waitingApplications ?? "…"}</Text>}
+              value={<Text bold>{user.waitingApplications ?? "…"}</Text>}
             />
           </RowGroup>
           <ActiveSwitch user={user} />

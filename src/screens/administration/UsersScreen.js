@@ -10,7 +10,7 @@ function UserList({ departmentId, navigation }) {
   const t = useT();
   const list = useUserList({ departmentId });
   const open = useCallback(
-    (id) => navigation.push("Users", { id }),
+    ({ id }) => navigation.push("Users", { id }),
     [navigation],
   );
   return (

@@ -1,9 +1,9 @@
 import { useT } from "../../assets/locales";
 import { RowGroup, Section } from "../../components/Card";
-import { Pill } from "../../components/Pill";
-import { Row, Wrap } from "../../components/Row";
+import { ProfileRow } from "../../components/ProfileRow";
+import { Row } from "../../components/Row";
 import { Screen, ScrollBody } from "../../components/Screen";
-import { Avatar, Tile } from "../../components/Tile";
+import { Tile } from "../../components/Tile";
 import { useLocationActions } from "../../hooks/locations/useLocations";
 import { useLocation } from "../../hooks/useConnection";
 import { isAdmin } from "../../rules/people";
@@ -46,16 +46,7 @@ export function MoreScreen({ navigation }) {
     <Screen tab title={t("more.title")}>
       <ScrollBody>
         <RowGroup>
-          <Row
-            bold
-            title={user.displayName}
-            subtitle={user.email}
-            leading={<Avatar person={user} size={52} />}
-          >
-            <Wrap>
-              <Pill tone="soft" text={t(`common.roles.${user.role}`)} />
-            </Wrap>
-          </Row>
+          <ProfileRow user={user} />
         </RowGroup>
         {GROUPS.filter(({ shownTo }) => shownTo?.(user) ?? true).map(
           ({ title, entries }) => (

@@ -1,8 +1,8 @@
 import Constants from "expo-constants";
 import { useT } from "../../assets/locales";
 import { RowGroup, Section } from "../../components/Card";
-import { Pill } from "../../components/Pill";
-import { Row, Wrap } from "../../components/Row";
+import { ProfileRow } from "../../components/ProfileRow";
+import { Row } from "../../components/Row";
 import { Screen, ScrollBody } from "../../components/Screen";
 import {
   AlertSettings,
@@ -10,7 +10,7 @@ import {
 } from "../../components/settings/AlertSettings";
 import { DisplaySettings } from "../../components/settings/DisplaySettings";
 import { Text } from "../../components/Text";
-import { Avatar, Tile } from "../../components/Tile";
+import { Tile } from "../../components/Tile";
 import {
   useAlertSettings,
   useClearCache,
@@ -23,16 +23,7 @@ function Account({ location: { user, name, code } }) {
   return (
     <Section title={t("settings.account.title")}>
       <RowGroup>
-        <Row
-          bold
-          title={user.displayName}
-          subtitle={user.email}
-          leading={<Avatar person={user} />}
-        >
-          <Wrap>
-            <Pill tone="soft" text={t(`common.roles.${user.role}`)} />
-          </Wrap>
-        </Row>
+        <ProfileRow user={user} />
         <Row
           title={name}
           subtitle={t("settings.account.location", { code })}
@@ -79,7 +70,7 @@ export function SettingsScreen({ navigation }) {
               leading={
                 <Tile icon="information-circle-outline" tone="neutral" />
               }
-              trailing={
+              value={
                 <Text color="secondary">{Constants.expoConfig?.version}</Text>
               }
             />
