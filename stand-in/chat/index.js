@@ -15,6 +15,8 @@ export default {
        searchKey TEXT GENERATED ALWAYS AS (search_key(body)) STORED);
      CREATE INDEX messagesOfRoom ON messages (roomId, createdAt, senderId);
      CREATE INDEX messagesWithFile ON messages (attachmentFileId) WHERE attachmentFileId IS NOT NULL;`,
+    // A search reads the index alone, and visits only the rows that match.
+    "CREATE INDEX wordsOfRoom ON messages (roomId, createdAt, searchKey)",
   ],
   demo,
   dashboard: ({ db, user }) => ({
