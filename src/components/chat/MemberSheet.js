@@ -1,5 +1,4 @@
 import { useT } from "../../assets/locales";
-import { TITLE_LIMIT } from "../../rules/fields";
 import { Button } from "../Button";
 import { Notice } from "../Notice";
 import { PeopleSheet } from "../PeopleSheet";
@@ -26,10 +25,7 @@ export function MemberSheet({
         <>
           {renderExtra?.(ids)}
           <Notice
-            text={
-              write.problem &&
-              t.error(write.problem, { module: "chat", limit: TITLE_LIMIT })
-            }
+            text={write.problem && t.error(write.problem, { module: "chat" })}
           />
           <Button
             title={actionFor(ids.length)}

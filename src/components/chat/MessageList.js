@@ -1,6 +1,7 @@
 import {
   useCallback,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
   useState,
@@ -50,35 +51,52 @@ function OlderEnd({ error, onRetry }) {
 }
 
 // Rows have no known height, so reaching one that is not laid out takes a few steps.
-function useUnreadSeek(list, { rows, loadOlder, olderError }) {
-  const [line, setLine] = useState("unknown");
-  const index = rows.findIndex(({ startsUnread }) => startsUnread);
+// When older pages cannot be had, it goes to the oldest row, above which the failure is explained.
+function useUnreadSeek(list, { rows, unreadLine, loadOlder, olderError }) {
+  const [progress, setProgress] = useState({});
+  const onScreen = useRef([]);
+  const stage =
+    unreadLine && progress.line === unreadLine ? progress.stage : undefined;
+  const moveTo = (next) => setProgress({ line: unreadLine, stage: next });
 
+  const step = useEffectEvent(() => {
+    const shows = (row) => onScreen.current.some(({ key }) => key === row?.key);
+    const index = rows.findIndex(({ startsUnread }) => startsUnread);
+    const scrollTo = (target, viewPosition) =>
+      list.current.scrollToIndex({
+        index: target,
+        viewPosition,
+        animated: false,
+      });
+    if (onScreen.current.length === 0 && !stage) return;
+    if (shows(rows[index])) moveTo("seen");
+    else if (!stage) moveTo("hidden");
+    else if (index >= 0) scrollTo(index, 0.9);
+    else if (!olderError) loadOlder();
+    else {
+      scrollTo(rows.length - 1, 0.5);
+      if (shows(rows.at(-1))) moveTo("hidden");
+    }
+  });
+
+  const looking = Boolean(unreadLine) && (!stage || stage === "sought");
   useEffect(() => {
-    if (line !== "sought" || olderError) return undefined;
-    const timer = setInterval(() => {
-      if (index < 0) loadOlder();
-      else
-        list.current.scrollToIndex({
-          index,
-          viewPosition: 0.9,
-          animated: false,
-        });
-    }, SEEK_INTERVAL);
+    if (!looking) return undefined;
+    const timer = setInterval(step, SEEK_INTERVAL);
     return () => clearInterval(timer);
-  }, [line, index, list, loadOlder, olderError]);
-
-  const noteVisible = useCallback(({ viewableItems }) => {
-    if (viewableItems.some(({ item }) => item.startsUnread)) setLine("seen");
-    else if (viewableItems.length > 0)
-      setLine((now) => (now === "unknown" ? "hidden" : now));
-  }, []);
+  }, [looking]);
 
   return {
-    hidden: line === "hidden",
-    seek: () => setLine("sought"),
-    giveUp: () => setLine((now) => (now === "sought" ? "hidden" : now)),
-    noteVisible,
+    hidden: stage === "hidden",
+    seek: () => moveTo("sought"),
+    giveUp: () => stage === "sought" && moveTo("hidden"),
+    noteVisible: useCallback(({ viewableItems }) => {
+      onScreen.current = viewableItems;
+      if (viewableItems.some(({ item }) => item.startsUnread))
+        setProgress((now) =>
+          now.stage === "hidden" ? { ...now, stage: "seen" } : now,
+        );
+    }, []),
   };
 }
 
@@ -142,7 +160,7 @@ export function MessageList({
         }
         contentContainerStyle={styles.content}
       />
-      {conversation.offersUnread && unread.hidden && (
+      {unread.hidden && (
         <Jump
           icon="arrow-up"
           title={t("chat.toFirstUnread")}

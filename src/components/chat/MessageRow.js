@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { radius, size, space, themed } from "../../assets/theme";
+import { radius, size, space, themed, usePalette } from "../../assets/theme";
 import { formatNearbyDay, formatTime } from "../../helpers/format";
 import { splitLinks } from "../../rules/chat";
 import { Tappable } from "../Tappable";
@@ -11,7 +11,7 @@ import { Avatar } from "../Tile";
 const AVATAR_SIZE = 34;
 const LARGEST_STAMP = 1.5;
 
-function Words({ body, ink, onLink }) {
+function Words({ body, ink, onLink, onLongPress }) {
   const styles = useStyles();
   return (
     <Text type="row" {...ink}>
@@ -23,6 +23,7 @@ function Words({ body, ink, onLink }) {
             {...ink}
             role="link"
             onPress={() => onLink(text)}
+            onLongPress={onLongPress}
             style={styles.link}
           >
             {text}
@@ -39,12 +40,12 @@ function Words({ body, ink, onLink }) {
 function Stamp({ message: { state, createdAt }, mine, receipt, onPress }) {
   const styles = useStyles();
   const t = useT();
-  const time = formatTime(createdAt);
+  const time = !state && formatTime(createdAt);
   const status = state ? t(`chat.states.${state}`) : receipt;
   const statusColor = { waiting: "secondary", refused: "danger" }[state];
   return (
     <Tappable
-      label={[status, t("chat.options", { time })]
+      label={[status, time, t("chat.options")]
         .filter(Boolean)
         .join(t("common.separator"))}
       onPress={onPress}
@@ -60,7 +61,7 @@ function Stamp({ message: { state, createdAt }, mine, receipt, onPress }) {
           {status}
         </Text>
       ) : null}
-      {!state && (
+      {time && (
         <Text
           type="tiny"
           color="secondary"
@@ -73,16 +74,16 @@ function Stamp({ message: { state, createdAt }, mine, receipt, onPress }) {
   );
 }
 
-function UnreadLine() {
+function Divider({ text, color, style }) {
   const styles = useStyles();
-  const t = useT();
+  const rule = [styles.rule, { backgroundColor: usePalette()[color] }];
   return (
-    <View style={styles.unread}>
-      <View style={styles.rule} />
-      <Text type="tag" color="accentText">
-        {t("chat.unreadLine")}
+    <View style={[styles.divider, style]}>
+      <View style={rule} />
+      <Text center type="tag" color={color} style={styles.dividerText}>
+        {text}
       </Text>
-      <View style={styles.rule} />
+      <View style={rule} />
     </View>
   );
 }
@@ -98,11 +99,13 @@ export const MessageRow = memo(function MessageRow({
   message,
   day,
   startsUnread,
+  precedesGap,
   startsRun,
   endsRun,
   mine,
   senderName,
-  receipt,
+  readCount,
+  inPair,
   highlighted,
   today,
   Attachment,
@@ -112,6 +115,9 @@ export const MessageRow = memo(function MessageRow({
   const styles = useStyles();
   const t = useT();
   const [look, ink] = lookOf(message, mine);
+  const receipt =
+    readCount > 0 &&
+    t(inPair ? "chat.read" : "chat.readBy", { count: readCount });
   const showOptions = () => onOptions(message);
   const stamp = <Stamp {...{ message, mine, receipt }} onPress={showOptions} />;
   return (
@@ -121,7 +127,13 @@ export const MessageRow = memo(function MessageRow({
           {formatNearbyDay(day, t.language, today)}
         </Text>
       )}
-      {startsUnread && <UnreadLine />}
+      {startsUnread && (
+        <Divider
+          text={t("chat.unreadLine")}
+          color="accentText"
+          style={styles.unread}
+        />
+      )}
       {startsRun && !mine && (
         <Text
           type="meta"
@@ -161,12 +173,19 @@ export const MessageRow = memo(function MessageRow({
               onLongPress={showOptions}
               style={[styles.bubble, styles[look]]}
             >
-              <Words body={message.body} {...{ ink, onLink }} />
+              <Words
+                body={message.body}
+                {...{ ink, onLink }}
+                onLongPress={showOptions}
+              />
             </Pressable>
           ) : null}
         </View>
         {!mine && stamp}
       </View>
+      {precedesGap && (
+        <Divider text={t("chat.gap")} color="secondary" style={styles.gap} />
+      )}
     </View>
   );
 });
@@ -190,13 +209,11 @@ const useStyles = themed((palette) => ({
     overflow: "hidden",
     backgroundColor: palette.track,
   },
-  unread: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.small,
-    marginBottom: space.medium,
-  },
-  rule: { flex: 1, height: 1, backgroundColor: palette.accent },
+  divider: { flexDirection: "row", alignItems: "center", gap: space.small },
+  dividerText: { flexShrink: 1 },
+  rule: { flex: 1, height: 1, opacity: 0.6 },
+  unread: { marginBottom: space.medium },
+  gap: { marginTop: space.gutter },
   name: { marginLeft: AVATAR_SIZE + 2 * GAP, marginBottom: 2 },
   line: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
   ownLine: { justifyContent: "flex-end" },

@@ -39,20 +39,9 @@ export const RoomRow = memo(function RoomRow({
   const flag =
     state && t(state === "draft" ? "chat.draft" : `chat.states.${state}`);
   const unread = unreadCount > 0;
-  const label = [
-    title,
-    unread && t("chat.unreadCount", { count: unreadCount }),
-    flag,
-    preview,
-    time,
-  ];
   return (
     <Card>
-      <Tappable
-        label={label.filter(Boolean).join(t("common.separator"))}
-        onPress={() => onOpen(id)}
-        style={styles.row}
-      >
+      <Tappable onPress={() => onOpen(id)} style={styles.row}>
         <RoomAvatar {...{ id, partner }} size={46} />
         <View style={styles.words}>
           <View style={styles.line}>
@@ -82,7 +71,14 @@ export const RoomRow = memo(function RoomRow({
               )}
               {preview}
             </Text>
-            <CountBadge count={unreadCount} />
+            {unread && (
+              <View
+                role="img"
+                aria-label={t("chat.unreadCount", { count: unreadCount })}
+              >
+                <CountBadge count={unreadCount} />
+              </View>
+            )}
           </View>
         </View>
       </Tappable>

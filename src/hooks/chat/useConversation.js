@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import {
   useCallback,
   useEffect,
+  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -19,26 +20,66 @@ import {
   timelineKey,
   timelineQuery,
 } from "../../libs/chat/queries";
-import { EMPTY_TIMELINE, latestPageOf } from "../../libs/chat/timeline";
+import {
+  EMPTY_TIMELINE,
+  latestPageOf,
+  PAGE_SIZE,
+} from "../../libs/chat/timeline";
 import { isReadBy } from "../../rules/chat";
-import { useCache, useConnection, useOutboxEntries } from "../useConnection";
+import {
+  useCache,
+  useConnection,
+  useOnline,
+  useOutboxEntries,
+} from "../useConnection";
 
 const FURTHEST_UNREAD_JUMP = 500;
 
-// What was unread on arrival. It stays marked during the visit, and messages that come live do not join it.
-function useFirstUnread(room, { messages, hasOlder }, caughtUp, myId) {
-  const [arrival, setArrival] = useState(room);
-  const [until, setUntil] = useState();
-  if (!arrival && room) setArrival(room);
-  if (until === undefined && caughtUp)
-    setUntil(messages.at(-1)?.createdAt ?? "");
-  const first = arrival && firstUnreadOf(messages, arrival, myId);
-  if (!first || first.createdAt > until) return {};
-  const onAnOlderPage =
-    hasOlder && arrival.unreadCount > 0 && !isReadBy(arrival, messages[0]);
+function useWatching() {
+  const { foreground } = useConnection().device;
+  const focused = useIsFocused();
+  return (
+    useSyncExternalStore(foreground.subscribe, foreground.isInFront) && focused
+  );
+}
+
+// The line goes above the first message that came unseen: before the room opened, in a dead spot, or while the
+// reader was away. It then stays put until they are away again.
+function useUnreadLine(room, { messages, hasOlder, fetchedTo }, watching) {
+  const myId = useConnection().user.id;
+  const [heldOnArrival] = useState(messages.at(-1)?.createdAt);
+  const [wasWatching, setWasWatching] = useState(watching);
+  const [placed, setPlaced] = useState(false);
+  const [line, setLine] = useState();
+  if (watching !== wasWatching) {
+    setWasWatching(watching);
+    if (!watching) setPlaced(false);
+  }
+  const unreadFrom = room && firstUnreadOf(messages, room, myId)?.createdAt;
+  const fetched = unreadFrom <= fetchedTo;
+  if (
+    !placed &&
+    unreadFrom &&
+    (fetched || !watching || unreadFrom <= heldOnArrival)
+  ) {
+    setPlaced(true);
+    setLine({
+      lastReadAt: room.lastReadAt,
+      unreadCount: room.unreadCount,
+      fetchedTo,
+    });
+  } else if (fetched && line.fetchedTo !== fetchedTo) {
+    // A catch-up may have pushed the line off the screen, and a new object has the list look for it again.
+    setLine({ ...line, fetchedTo });
+  }
+  if (!line) return {};
+  const onAnOlderPage = hasOlder && messages[0] && !isReadBy(line, messages[0]);
   return {
-    firstUnread: onAnOlderPage ? undefined : first,
-    offersUnread: arrival.unreadCount <= FURTHEST_UNREAD_JUMP,
+    firstUnread: onAnOlderPage
+      ? undefined
+      : firstUnreadOf(messages, line, myId),
+    unreadLine:
+      watching && line.unreadCount <= FURTHEST_UNREAD_JUMP ? line : undefined,
   };
 }
 
@@ -51,9 +92,12 @@ function useOlderPages(roomId) {
   // However far back someone read, the room next opens with one page.
   useEffect(
     () => () => {
-      const { data, error } = client.getQueryState(timelineKey(roomId)) ?? {};
-      if (data && !isGone(error))
-        client.setQueryData(timelineKey(roomId), latestPageOf(data));
+      const { data, error, dataUpdatedAt } =
+        client.getQueryState(timelineKey(roomId)) ?? {};
+      if (data?.messages.length > PAGE_SIZE && !isGone(error))
+        client.setQueryData(timelineKey(roomId), latestPageOf(data), {
+          updatedAt: dataUpdatedAt,
+        });
     },
     [client, roomId],
   );
@@ -66,61 +110,58 @@ function useOlderPages(roomId) {
     loading.current = false;
   }, [connection, client, roomId]);
 
+  const online = useOnline();
+  const retry = useEffectEvent(() => olderError && loadOlder());
+  useEffect(() => {
+    if (online) retry();
+  }, [online]);
+
   return { loadOlder, olderError };
 }
 
-// Rows come newest first, as an inverted list wants them.
-export function useConversation(roomId, room) {
-  const connection = useConnection();
-  const myId = connection.user.id;
-  const entries = useOutboxEntries();
-  const { data, error, refetch, isFetchedAfterMount } = useQuery(
-    timelineQuery(connection, roomId),
-  );
-  const timeline = data ?? EMPTY_TIMELINE;
-  const { firstUnread, offersUnread } = useFirstUnread(
-    room,
-    timeline,
-    isFetchedAfterMount,
-    myId,
-  );
-  const rows = useMemo(
-    () =>
-      rowsOf(
-        conversationOf(timeline.messages, entries, roomId, myId),
-        firstUnread,
-      ).reverse(),
-    [timeline.messages, entries, roomId, myId, firstUnread],
-  );
-  return {
-    ...useOlderPages(roomId),
-    rows,
-    offersUnread,
-    hasOlder: timeline.hasOlder,
-    continuousEnd: timeline.messages.findLast(
-      ({ id }) => id === timeline.continuousTo,
-    ),
-    error,
-    refresh: refetch,
-  };
-}
-
 // Only what is on screen counts as read, and never a message beyond a gap.
-export function useReadMark(room, message, atLatest) {
-  const { parts, device, user } = useConnection();
-  const focused = useIsFocused();
-  const inFront = useSyncExternalStore(
-    device.foreground.subscribe,
-    device.foreground.isInFront,
-  );
+function useReadMark(room, message, onScreen) {
+  const { parts, user } = useConnection();
   const due =
     Boolean(room && message) &&
-    focused &&
-    inFront &&
-    atLatest &&
+    onScreen &&
     !isReadBy(room, message) &&
     (message.senderId !== user.id || room.unreadCount > 0);
   useEffect(() => {
     if (due) parts.chat.markRead(message);
   }, [due, message, parts]);
+}
+
+// Rows come newest first, as an inverted list wants them.
+export function useConversation(roomId, room, atLatest) {
+  const connection = useConnection();
+  const myId = connection.user.id;
+  const entries = useOutboxEntries();
+  const watching = useWatching();
+  const { data, error, refetch } = useQuery(timelineQuery(connection, roomId));
+  const timeline = data ?? EMPTY_TIMELINE;
+  const { messages, continuousTo } = timeline;
+  const { firstUnread, unreadLine } = useUnreadLine(room, timeline, watching);
+  const continuousEnd = messages.findLast(({ id }) => id === continuousTo);
+  useReadMark(room, continuousEnd, watching && atLatest);
+  const isBehind =
+    room?.lastMessage?.createdAt > (continuousEnd?.createdAt ?? "");
+  const beforeGap = isBehind ? continuousEnd : undefined;
+  const rows = useMemo(
+    () =>
+      rowsOf(
+        conversationOf(messages, entries, roomId, myId),
+        firstUnread,
+        beforeGap,
+      ).reverse(),
+    [messages, entries, roomId, myId, firstUnread, beforeGap],
+  );
+  return {
+    ...useOlderPages(roomId),
+    rows,
+    unreadLine,
+    hasOlder: timeline.hasOlder || (isBehind && !continuousEnd),
+    error,
+    refresh: refetch,
+  };
 }

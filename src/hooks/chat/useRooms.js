@@ -13,9 +13,9 @@ import {
   roomsQuery,
 } from "../../libs/chat/queries";
 import { byRecency, previewOfText } from "../../libs/chat/rooms";
-import { newRoom, roomChanges } from "../../rules/chat";
+import { makesPair, newRoom, roomChanges } from "../../rules/chat";
 import { validate } from "../../rules/fields";
-import { useConnection, useOutboxEntries } from "../useConnection";
+import { useCache, useConnection, useOutboxEntries } from "../useConnection";
 import { useRecord } from "../useServerData";
 import { useWrite } from "../useWrite";
 
@@ -148,7 +148,20 @@ function useRoomWrite(schema, send) {
   return { save, busy: write.busy, problem, clear: () => setProblem() };
 }
 
-export const useRoomCreation = () => useRoomWrite(newRoom, createRoom);
+// A pair that is already listed opens at once, also offline.
+export function useRoomCreation() {
+  const { client } = useCache();
+  const write = useRoomWrite(newRoom, createRoom);
+  const listedPair = ({ name, memberIds }) =>
+    makesPair(name.trim(), memberIds.length + 1) &&
+    client
+      .getQueryData(ROOMS_KEY)
+      ?.find((room) => room.isPair && room.memberIds.includes(memberIds[0]));
+  return {
+    ...write,
+    save: async (input) => listedPair(input) || write.save(input),
+  };
+}
 
 export const useRoomChange = (id) =>
   useRoomWrite(roomChanges, (request, changes) =>

@@ -1,4 +1,5 @@
 import { japanDate, MINUTE } from "../../helpers/japanTime.js";
+import { searchKey, searchWords } from "../../helpers/search.js";
 import { isReadBy } from "../../rules/chat.js";
 import { mergeMessages } from "./timeline.js";
 
@@ -56,7 +57,7 @@ export const firstUnreadOf = (messages, read, myId) =>
   );
 
 // Each message with its place in its day and in its sender's run.
-export function rowsOf(messages, firstUnread) {
+export function rowsOf(messages, firstUnread, beforeGap) {
   let day = "";
   const rows = messages.map((message, index) => {
     const previous = messages[index - 1];
@@ -69,6 +70,7 @@ export function rowsOf(messages, firstUnread) {
       message,
       day: startsDay ? day : undefined,
       startsUnread,
+      precedesGap: message === beforeGap,
       startsRun:
         startsDay ||
         startsUnread ||
@@ -81,6 +83,18 @@ export function rowsOf(messages, firstUnread) {
     row.endsRun = rows[index + 1]?.startsRun ?? true;
   });
   return rows;
+}
+
+// A found message from the first sentence that holds a search word, since a result shows only a few lines.
+export function fromFirstMatch(body, query) {
+  const words = searchWords(query);
+  const sentences = body.match(/.*?(?:[。！？\n]|[.!?] |$)/gs);
+  const first = sentences.findIndex((sentence) => {
+    const key = searchKey(sentence);
+    return words.some((word) => key.includes(word));
+  });
+  const text = first > 0 ? `…${sentences.slice(first).join("")}` : body;
+  return text.replace(/\s+/g, " ");
 }
 
 export const DRAFT_PREFIX = "chat:";

@@ -85,8 +85,11 @@ for (const restarts of [false, true])
     addHistory(standIn, room.id, other.id, lines.slice(1, -1));
     phone.setNetwork(true);
     await app.connected();
+    const path = `/rooms/${room.id}/messages`;
+    await standIn.control("faults", { path, status: 503 });
     await other.say(room.id, lines.at(-1));
-    await until(() => app.bubbles().length === 2);
+    await until(() => app.client().getQueryState(timelineKey(room.id)).error);
+    assert.deepEqual(app.bubbles(), [lines[0], lines.at(-1)]);
     if (restarts) {
       await app.here().cache.flush();
       await phone.restart();
@@ -94,6 +97,26 @@ for (const restarts of [false, true])
     await app.open();
     assert.deepEqual(app.bubbles(), lines);
   });
+
+test("a live message beyond a gap has the gap filled, with its room not open", async (t) => {
+  const { standIn, other, room, phone, app } = await setUp(t);
+  addHistory(standIn, room.id, other.id, ["圏外の間"]);
+  phone.setForeground(true);
+  const { id } = await other.say(room.id, "復帰後");
+  await until(() => app.timeline().continuousTo === id);
+  assert.deepEqual(app.bubbles(), ["圏外の間", "復帰後"]);
+});
+
+test("sending in one room does not cancel another's catch-up", async (t) => {
+  const { standIn, me, other, room, phone, app } = await setUp(t);
+  const second = await other.startRoom("送迎", me);
+  addHistory(standIn, room.id, other.id, ["圏外の間"]);
+  phone.setForeground(true);
+  const path = `/rooms/${room.id}/messages`;
+  await standIn.control("faults", { path, delayReply: 300 });
+  await Promise.all([app.open(), app.send("別の話", second.id)]);
+  assert.deepEqual(app.bubbles(), ["圏外の間"]);
+});
 
 test("a message that arrives while catch-up is on its way back is kept", async (t) => {
   const { standIn, other, room, phone, app } = await setUp(t);
@@ -228,6 +251,21 @@ test("reading on another device clears the count here", async (t) => {
   await until(() => app.unread() === 1);
   me.socket.send({ type: "read", roomId: room.id, messageId: id });
   await until(() => app.unread() === 0);
+});
+
+test("after leaving and being added back, the count is the server's and can be read away", async (t) => {
+  const { me, other, room, app } = await setUp(t);
+  const message = await other.say(room.id, "一");
+  const onServer = async () => (await me.get("/dashboard")).unreadMessages;
+  await until(() => app.unread() === 1);
+  app.here().parts.chat.markRead(message);
+  await until(async () => (await onServer()) === 0);
+  await me.patch(`/rooms/${room.id}`, { leave: true });
+  await other.patch(`/rooms/${room.id}`, { add: [me.id] });
+  await app.client().fetchQuery({ ...roomsQuery(app.here()), staleTime: 0 });
+  assert.deepEqual([app.unread(), await onServer()], [1, 1]);
+  app.here().parts.chat.markRead(message);
+  await until(async () => (await onServer()) === 0);
 });
 
 test("prefetch stores each room's latest page for a dead spot", async (t) => {

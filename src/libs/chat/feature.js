@@ -4,7 +4,7 @@ import { MESSAGE } from "./conversation.js";
 import { roomsQuery, timelineKey, timelineQuery } from "./queries.js";
 import { openReadMarks } from "./readMarks.js";
 import { storedRooms } from "./rooms.js";
-import { latestPageOf } from "./timeline.js";
+import { isLive, latestPageOf } from "./timeline.js";
 
 const ROOMS_PREFETCHED = 30;
 
@@ -32,9 +32,19 @@ async function attach(connection) {
   }
   socket.onDrop(breakStream);
 
+  const currentStream = () =>
+    socket.isReady() ? (stream ??= device.newId()) : null;
+
+  // A message may have landed beyond a gap, which is filled while there is a signal, whether or not its room is open.
+  function fillGap({ client }, roomId) {
+    if (!isLive(client.getQueryData(timelineKey(roomId)), currentStream()))
+      client.prefetchQuery(timelineQuery(connection, roomId));
+  }
+
   return {
-    stream: () => (socket.isReady() ? (stream ??= device.newId()) : null),
+    stream: currentStream,
     markOf: marks.of,
+    forgetSyncedMarks: marks.forgetSynced,
     markRead(message) {
       marks.add(message);
       if (connection.cache) takeOwnMark(connection, marks.of(message.roomId));
@@ -49,13 +59,18 @@ async function attach(connection) {
       if (!cache) return;
       const message = messageInFrame(frame);
       const read = readInFrame(frame);
-      if (message) takeMessage(connection, message);
+      if (message) {
+        takeMessage(connection, message);
+        fillGap(cache, message.roomId);
+      }
       if (read) takeRead(connection, read);
       // Someone who left a room and is added again has missed what was said in between.
       if (frame.type === "changed" && frame.targetType === "room")
         catchUpAgain();
-      if (frame.type === "ready" && prefetched)
-        fetchLatestPages(connection, cache.client).catch(() => {});
+    },
+    onReachable() {
+      if (prefetched && connection.cache && socket.isReady())
+        fetchLatestPages(connection, connection.cache.client).catch(() => {});
     },
     onWake: catchUpAgain,
     onActivate() {
@@ -72,7 +87,8 @@ export default {
   attach,
   outbox: {
     [MESSAGE]: {
-      roots: ["message"],
+      // Not the timelines: they merge what arrives, and a send must not cancel their catch-up.
+      roots: ["messageSearch"],
       keepsRefused: true,
       send: ({ socket, user }, { clientId, payload }) =>
         deliverMessage(socket, user.id, { ...payload, clientId }),

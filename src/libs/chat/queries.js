@@ -33,6 +33,8 @@ function forgetOtherRooms(client, rooms) {
 export const roomsQuery = ({ request, parts }) => ({
   queryKey: ROOMS_KEY,
   async queryFn({ client }) {
+    // This reply will know of them, unless leaving and being added again has reset one.
+    parts.chat.forgetSyncedMarks();
     const rooms = await listRooms(request);
     forgetOtherRooms(client, rooms);
     return rooms.map((room) => withOwnRead(room, parts.chat.markOf(room.id)));

@@ -42,6 +42,10 @@ export async function openReadMarks({ store, socket, device, user }) {
   return {
     of: (roomId) => marks.get(roomId),
     all: () => [...marks.values()],
+    forgetSynced() {
+      for (const roomId of marks.keys())
+        if (!unsynced.has(roomId)) marks.delete(roomId);
+    },
     sync,
     stop: retry.cancel,
     add(message) {

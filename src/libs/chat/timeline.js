@@ -1,6 +1,7 @@
 // A timeline is the messages of a room that this device holds, oldest first.
 // Nothing is missing from the first of them up to `continuousTo`; what lies beyond may have gaps.
 // `stream` names the unbroken run of frames during which it was last fetched. While that lasts, no gap can open.
+// `fetchedTo` is the time of its last message when that fetch ended, so anything later arrived live.
 
 export const PAGE_SIZE = 40;
 
@@ -59,7 +60,10 @@ export const withMissed = (timeline, missed) => ({
 });
 
 export const fetchedDuring = (timeline, stream, currentStream) =>
-  followed({ ...timeline, stream }, currentStream);
+  followed(
+    { ...timeline, stream, fetchedTo: timeline.messages.at(-1)?.createdAt },
+    currentStream,
+  );
 
 export const withOlderPage = (timeline, before, { items, nextCursor }) =>
   timeline.messages[0]?.id === before

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import fc from "fast-check";
-import { firstUnreadOf, rowsOf } from "./conversation.js";
+import { firstUnreadOf, fromFirstMatch, rowsOf } from "./conversation.js";
 import {
   EMPTY_TIMELINE,
   fetchedDuring,
@@ -117,4 +117,17 @@ test("a run ends at another sender, a pause, midnight in Japan or the unread lin
       [undefined, true, true, true],
     ],
   );
+});
+
+test("a search result starts at the sentence that matched", () => {
+  const body =
+    "22時に37.8度。\n水分は200ml\nインスリンは冷蔵庫。Call 119. Done";
+  for (const [query, shown] of [
+    ["ｲﾝｽﾘﾝ", "…インスリンは冷蔵庫。Call 119. Done"],
+    ["冷蔵庫　水分", "…水分は200ml インスリンは冷蔵庫。Call 119. Done"],
+    ["DONE", "…Done"],
+    ["37.8", body.replaceAll("\n", " ")],
+    ["mlいんすりん", body.replaceAll("\n", " ")],
+  ])
+    assert.equal(fromFirstMatch(body, query), shown);
 });

@@ -9,7 +9,7 @@ import { ListControls, StaleNotice } from "../../components/PagedList";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { EmptyState, FailedState, Skeleton } from "../../components/States";
 import { useComposer, useStrandedRows } from "../../hooks/chat/useComposer";
-import { useConversation, useReadMark } from "../../hooks/chat/useConversation";
+import { useConversation } from "../../hooks/chat/useConversation";
 import { useRoom, useRoomNames } from "../../hooks/chat/useRooms";
 import { usePeople } from "../../hooks/usePeople";
 import { useMessageRows } from "./useMessageRows";
@@ -32,11 +32,10 @@ function NoMessages({ conversation: { hasOlder, error, refresh } }) {
 }
 
 function Conversation({ ref, id, room }) {
-  const conversation = useConversation(id, room.data);
-  const { renderRow, sheet } = useMessageRows(room);
   const [atLatest, setAtLatest] = useState(true);
-  const { rows, error, refresh, continuousEnd } = conversation;
-  useReadMark(room.data, continuousEnd, atLatest);
+  const conversation = useConversation(id, room.data, atLatest);
+  const { renderRow, sheet } = useMessageRows(room);
+  const { rows, error, refresh } = conversation;
   if (rows.length === 0) return <NoMessages conversation={conversation} />;
   return (
     <>

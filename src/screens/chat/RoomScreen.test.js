@@ -27,7 +27,7 @@ async function openRoom() {
   addHistory(standIn, room.id, other.id, numberedLines(10));
   await signIn("sakura", "staff");
   await press(/^Chat/, "tab");
-  await press(/^申し送り, 10 unread/);
+  await press(/^申し送り/);
   await screen.findAllByText("仮屋 美咲");
   await until(async () => (await me.get("/dashboard")).unreadMessages === 0);
   return { phone, me, other, room };
@@ -63,11 +63,17 @@ test("typing renders no row, a new message renders two, and links and copy reach
   expect(setStringAsync).toHaveBeenCalledWith("承知しました");
 });
 
-test("nothing is read in the background, and a full disk gives the text back", async () => {
+test("what comes in the background stays unread and gets the line, and a full disk gives the text back", async () => {
   const { phone, me, other, room } = await openRoom();
   phone.setForeground(false);
   await other.say(room.id, "留守中");
   await screen.findByText("留守中");
+  // The list is inverted, so the newest row comes first.
+  expect(
+    screen
+      .getAllByText(/^(Unread from here|留守中|line 10)$/)
+      .map(({ children }) => children[0]),
+  ).toEqual(["Unread from here", "留守中", "line 10"]);
   await type("Message", "消えないで");
   await until(() => phone.stored().includes("消えないで"));
   phone.capacity = 0;

@@ -33,7 +33,7 @@ function Hits({ id, query, onChoose }) {
       extraData={find}
       renderItem={({ item }) => (
         <Row
-          title={item.body}
+          title={item.snippet}
           lines={3}
           leading={<Avatar person={find(item.senderId)} />}
           onPress={() => onChoose(item)}

@@ -14,13 +14,14 @@ function NewRoomSheet({ people, onStarted, onClose }) {
   const t = useT();
   const creation = useRoomCreation();
   const [name, setName] = useState("");
+  const nameTooLong = creation.problem === "too_long";
   return (
     <MemberSheet
       visible
       title={t("chat.newRoom")}
       {...{ people, onClose }}
       excludedIds={[people.myId]}
-      write={creation}
+      write={{ ...creation, problem: !nameTooLong && creation.problem }}
       actionFor={(count) =>
         t(count > 1 ? "chat.startWith" : "chat.start", { count })
       }
@@ -29,6 +30,7 @@ function NewRoomSheet({ people, onStarted, onClose }) {
           <TextField
             label={t("chat.roomName")}
             limit={TITLE_LIMIT}
+            error={nameTooLong && creation.problem}
             defaultValue={name}
             onChangeText={setName}
           />
