@@ -41,6 +41,22 @@ async function openRoom(phone, who) {
   return phone;
 }
 
+async function pickPhotos(phone, ...names) {
+  await phone.press("Attach");
+  const chooser = phone.page.waitForEvent("filechooser");
+  await phone.press("Choose photos");
+  await (
+    await chooser
+  ).setFiles(
+    names.map((name) => ({
+      name: `${name}.png`,
+      mimeType: "image/png",
+      buffer: DOT,
+    })),
+  );
+  await expect(phone.text(new RegExp(`^${names.at(-1)}`))).toBeVisible();
+}
+
 async function send(phone, text) {
   await phone.field("Message").fill(text);
   await phone.press("Send");
@@ -224,7 +240,7 @@ test("a pair is reused offline, grows into a room, and the room is renamed and l
   await expect(phone.button(/^行事の相談/)).toHaveCount(0);
 });
 
-test("words refused after leaving on another device stay to copy or delete", async ({
+test("words and photos left behind by leaving on another device stay to copy or delete", async ({
   newPhone,
   team: { staff, room },
 }) => {
@@ -234,6 +250,7 @@ test("words refused after leaving on another device stay to copy or delete", asy
   await openRoom(phone, "staff");
   await phone.goOffline();
   await send(phone, "間に合わず");
+  await pickPhotos(phone, "記録");
   await staff.patch(`/rooms/${room.id}`, { leave: true });
   await phone.goOnline();
   await expect(phone.text(/Copy it or delete it/i)).toBeVisible();
@@ -250,6 +267,9 @@ test("words refused after leaving on another device stay to copy or delete", asy
     .role("dialog", "Delete this message?")
     .getByRole("button", { name: "Delete" })
     .click();
+  await phone.press("Back");
+  await phone.press(/^A room you have left Draft Attachment/);
+  await phone.press(/^Remove: 記録/);
   await expect(phone.text("No longer available")).toBeVisible();
 });
 
@@ -258,19 +278,7 @@ test("photos picked offline wait without holding up text, then reach the other p
   team,
 }) => {
   await a.goOffline();
-  await a.press("Attach");
-  const chooser = a.page.waitForEvent("filechooser");
-  await a.press("Choose photos");
-  await (
-    await chooser
-  ).setFiles(
-    ["現場1.png", "現場2.png"].map((name) => ({
-      name,
-      mimeType: "image/png",
-      buffer: DOT,
-    })),
-  );
-  await expect(a.text(/^現場2/)).toBeVisible();
+  await pickPhotos(a, "現場1", "現場2");
   await send(a, "写真を送ります");
   await expect(a.text("Needs connection")).toHaveCount(2);
   await a.goOnline();

@@ -5,6 +5,7 @@ import {
   DRAFT_PREFIX,
   MESSAGE,
   rowsOf,
+  TRAY_PREFIX,
 } from "../../libs/chat/conversation";
 import { copyText } from "../../platform/clipboard";
 import { openOutside } from "../../platform/links";
@@ -17,7 +18,7 @@ export function useComposer(roomId) {
   const { outbox, drafts } = useConnection();
   const toast = useToast();
   const keep = useDraftKeeper(DRAFT_PREFIX + roomId);
-  const attachments = useAttachments(`room:${roomId}`, {
+  const attachments = useAttachments(TRAY_PREFIX + roomId, {
     purpose: "chat",
     onUploaded: ({ id }) =>
       outbox.add(MESSAGE, { roomId, body: "", attachmentFileId: id }),

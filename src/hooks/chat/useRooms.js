@@ -5,7 +5,11 @@ import { changeRoom, createRoom } from "../../api/chat";
 import { useT } from "../../assets/locales";
 import { searchMatcher } from "../../helpers/search";
 import { isGone } from "../../libs/cache";
-import { DRAFT_PREFIX, unsentByRoom } from "../../libs/chat/conversation";
+import {
+  DRAFT_PREFIX,
+  TRAY_PREFIX,
+  unsentByRoom,
+} from "../../libs/chat/conversation";
 import {
   roomKey,
   roomQuery,
@@ -15,6 +19,7 @@ import {
 import { byRecency, previewOfText } from "../../libs/chat/rooms";
 import { makesPair, newRoom, roomChanges } from "../../rules/chat";
 import { validate } from "../../rules/fields";
+import { useWaitingTrays } from "../files/useWaitingTrays";
 import { useCache, useConnection, useOutboxEntries } from "../useConnection";
 import { useRecord } from "../useServerData";
 import { useWrite } from "../useWrite";
@@ -58,12 +63,13 @@ export function useRoomList(people, query) {
   const describe = useRoomNames(people);
   const entries = useOutboxEntries();
   const drafts = useDraftsOnFocus();
+  const withFiles = useWaitingTrays(TRAY_PREFIX);
   const { data, error, refresh } = useRecord(roomsQuery(useConnection()));
   const { find } = people;
 
   const items = useMemo(() => {
     if (!data) return [];
-    const unsent = unsentByRoom(entries, drafts);
+    const unsent = unsentByRoom(entries, drafts, withFiles);
     const listed = new Set(data.map(({ id }) => id));
     // Unsent words keep a room within reach after its writer has left it.
     const former = [...unsent.keys()]
@@ -95,7 +101,7 @@ export function useRoomList(people, query) {
             : t("chat.noMessages"),
         };
       });
-  }, [data, entries, drafts, query, describe, find, people.myId, t]);
+  }, [data, entries, drafts, withFiles, query, describe, find, people.myId, t]);
 
   return { items, loaded: data !== undefined, error, refresh };
 }

@@ -98,15 +98,15 @@ export function fromFirstMatch(body, query) {
 }
 
 export const DRAFT_PREFIX = "chat:";
+export const TRAY_PREFIX = "room:";
 
 // By room, the most pressing thing written here that the server does not have: refused, waiting, or a draft.
-export function unsentByRoom(entries, drafts) {
+export function unsentByRoom(entries, drafts, roomsWithFiles) {
   const unsent = new Map(
-    drafts.map(([name, body]) => [
-      name.slice(DRAFT_PREFIX.length),
-      { state: "draft", body },
-    ]),
+    roomsWithFiles.map((id) => [id, { state: "draft", body: "" }]),
   );
+  for (const [name, body] of drafts)
+    unsent.set(name.slice(DRAFT_PREFIX.length), { state: "draft", body });
   for (const pressing of ["waiting", "refused"])
     for (const { kind, state, payload } of entries)
       if (kind === MESSAGE && state === pressing)

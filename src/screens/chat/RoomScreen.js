@@ -4,6 +4,7 @@ import { useT } from "../../assets/locales";
 import { IconButton } from "../../components/Button";
 import { Composer } from "../../components/chat/Composer";
 import { MessageList } from "../../components/chat/MessageList";
+import { AttachmentTray } from "../../components/files/AttachmentTray";
 import { Notice } from "../../components/Notice";
 import { ListControls, StaleNotice } from "../../components/PagedList";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -58,7 +59,9 @@ function FormerRoom({ id, room }) {
   const t = useT();
   const rows = useStrandedRows(id);
   const { renderRow, sheet } = useMessageRows(room);
-  if (rows.length === 0) return <FailedState error={room.error} />;
+  const { attachments } = useComposer(id);
+  if (rows.length === 0 && attachments.items.length === 0)
+    return <FailedState error={room.error} />;
   return (
     <ScrollBody>
       <Notice tone="warning" text={t("chat.left")} />
@@ -67,6 +70,7 @@ function FormerRoom({ id, room }) {
           <Fragment key={item.key}>{renderRow({ item })}</Fragment>
         ))}
       </View>
+      <AttachmentTray attachments={attachments} />
       {sheet}
     </ScrollBody>
   );
