@@ -3,7 +3,7 @@ import { space, themed } from "../../assets/theme";
 import { DayBand } from "./DayBand";
 import { DayTile } from "./DayTile";
 import { GUTTER } from "./gridMetrics";
-import { Swipe } from "./Swipe";
+import { PageSwipe } from "./PageSwipe";
 
 // The week's day tiles, over the band of each day shown.
 export function CalendarHead({
@@ -20,7 +20,7 @@ export function CalendarHead({
   return (
     <View style={styles.head}>
       <View style={compact ? styles.overColumns : styles.fullWidth}>
-        <Swipe testID="day-tiles" onStep={onStepWeek}>
+        <PageSwipe testID="day-tiles" onStep={onStepWeek}>
           {week.map((day, index) => (
             <DayTile
               key={index}
@@ -30,7 +30,7 @@ export function CalendarHead({
               onPress={onDay}
             />
           ))}
-        </Swipe>
+        </PageSwipe>
       </View>
       <View style={styles.overColumns}>
         {days.map((day, index) => (

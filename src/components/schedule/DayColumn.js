@@ -5,7 +5,7 @@ import { layOutDay } from "../../rules/dayLayout";
 import { formatClock } from "../../rules/scheduleWording";
 import { MINUTES_IN_DAY } from "../../rules/shifts";
 import { Block } from "./Block";
-import { useUnlessSwiping } from "./Swipe";
+import { useUnlessSwiping } from "./PageSwipe";
 
 const SLOT = 30;
 const TAP_SLOP = 10;

@@ -8,7 +8,7 @@ import { calendarDay, weekdayOf } from "../../helpers/japanTime";
 import { kindOfDay } from "../../rules/calendar";
 import { Tappable } from "../Tappable";
 import { GridText } from "./GridText";
-import { useUnlessSwiping } from "./Swipe";
+import { useUnlessSwiping } from "./PageSwipe";
 import { spoken } from "./wording";
 
 const MOST_DOTS = 3;

@@ -6,7 +6,7 @@ import { japanDate, japanTime, minutesOfDay } from "../../helpers/japanTime";
 import { Refresher } from "../Refresher";
 import { GUTTER, TIGHT_LINE } from "./gridMetrics";
 import { GridText } from "./GridText";
-import { Swipe } from "./Swipe";
+import { PageSwipe } from "./PageSwipe";
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 const WORKDAY_START = 8 * 60;
@@ -99,10 +99,10 @@ export function TimeGrid({
     >
       <HourLines hourHeight={hourHeight} />
       <View style={styles.gutter} />
-      <Swipe testID="time-grid" onStep={onStep}>
+      <PageSwipe testID="time-grid" onStep={onStep}>
         {children}
         <NowLine {...{ now, days, heightOf }} />
-      </Swipe>
+      </PageSwipe>
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import { memo, useCallback } from "react";
 import { useT } from "../../assets/locales";
 import { Card } from "../Card";
 import { STATUS_LOOKS, STATUS_MOVES } from "./statusLooks";
-import { Swipe } from "./Swipe";
+import { RowSwipe } from "./RowSwipe";
 import { TaskRow } from "./TaskRow";
 
 const ignore = () => {};
@@ -21,7 +21,7 @@ export const TaskCard = memo(function TaskCard(props) {
     [onStatus, task],
   );
   return (
-    <Swipe
+    <RowSwipe
       testID={`swipe-${task.id}`}
       enabled={Boolean(onStatus)}
       right={moveTo(main)}
@@ -36,6 +36,6 @@ export const TaskCard = memo(function TaskCard(props) {
           />
         </Card>
       )}
-    </Swipe>
+    </RowSwipe>
   );
 });

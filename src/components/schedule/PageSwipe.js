@@ -25,7 +25,7 @@ export function useUnlessSwiping(onPress) {
 }
 
 // Follows a sideways swipe, which calls onStep(1) for the next page or onStep(-1) for the previous one.
-export function Swipe({ onStep, testID, children }) {
+export function PageSwipe({ onStep, testID, children }) {
   const offset = useSharedValue(0);
   const swiping = useSharedValue(false);
   const settle = () => setTimeout(() => swiping.set(false), SETTLE.duration);

@@ -42,7 +42,7 @@ function Underlay({ action: { title, icon, tone }, direction, offset }) {
 
 // `right` and `left` are {value, title, icon, tone}; letting go far enough calls onSwipe(value).
 // `children` is told while the row moves, since a mouse ends a swipe with a click.
-export function Swipe({ right, left, enabled, onSwipe, testID, children }) {
+export function RowSwipe({ right, left, enabled, onSwipe, testID, children }) {
   const offset = useSharedValue(0);
   const [moving, setMoving] = useState(false);
   const follow = useAnimatedStyle(() => ({
