@@ -4,13 +4,17 @@ const WEDNESDAY = "2027-01-06T03:00:00Z";
 
 const row = (phone, title) => phone.button(new RegExp(`^${title}`));
 
-async function swipe(phone, title, distance) {
+async function drag(phone, title, distance) {
   const { mouse } = phone.page;
   await row(phone, title).hover();
   const { x, y, width, height } = await row(phone, title).boundingBox();
   await mouse.down();
   await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
-  await mouse.up();
+}
+
+async function swipe(phone, title, distance) {
+  await drag(phone, title, distance);
+  await phone.page.mouse.up();
 }
 
 async function expectCounts(phone, ...names) {
@@ -157,4 +161,56 @@ test("open tasks are grouped by their due date in Japan", async ({
     for (const each of expected) tops.push((await each.boundingBox()).y);
     expect(tops).toEqual([...new Set(tops)].sort((a, b) => a - b));
   }).toPass();
+});
+
+test("a double tap ticks one task, not also the one that takes its place", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  for (const title of ["A", "B", "C"]) await staff.post("/tasks", { title });
+  await phone.signIn("sakura", "staff");
+  await phone.openFromMore("Tasks");
+  await phone.button("Mark as done: A").hover();
+  const { x, y } = await phone.button("Mark as done: A").boundingBox();
+  // The taps carry their own times, so a slow machine cannot pull them apart.
+  const input = await phone.context.newCDPSession(phone.page);
+  const start = Date.now() / 1000;
+  async function tapAfter(seconds) {
+    for (const type of ["mousePressed", "mouseReleased"])
+      await input.send("Input.dispatchMouseEvent", {
+        ...{ type, x: x + 22, y: y + 22, button: "left", clickCount: 1 },
+        timestamp: start + seconds,
+      });
+  }
+
+  await tapAfter(0);
+  await expectCounts(phone, "Done 1");
+  await tapAfter(0.2);
+  await phone.press("Move to Doing: C");
+  await expectCounts(phone, "To do 1", "Doing 1", "Done 1");
+  await tapAfter(1);
+  await expectCounts(phone, "Done 2");
+});
+
+test("a swipe on a task that leaves the list meanwhile changes no other", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  const { id } = await staff.post("/tasks", { title: "点検" });
+  await phone.signIn("sakura", "staff");
+  await phone.openFromMore("Tasks");
+  await drag(phone, "点検", 150);
+  await standIn.control("faults", { path: "/tasks?", delay: 300, times: 3 });
+  await staff.delete(`/tasks/${id}`);
+  await staff.post("/tasks", { title: "発注" });
+  await expect(row(phone, "発注")).toBeAttached();
+  await expect(row(phone, "点検")).toHaveCount(0);
+  await phone.page.mouse.up();
+
+  await phone.field("Search").fill("なし");
+  await expectCounts(phone, "To do");
+  await phone.field("Search").fill("");
+  await expectCounts(phone, "To do 1", "Done");
 });

@@ -41,9 +41,11 @@ function Underlay({ action: { title, icon, tone }, direction, offset }) {
 }
 
 // `right` and `left` are {value, title, icon, tone}; letting go far enough calls onSwipe(value).
+// A live change can give this view another `id` under the finger, and then the swipe counts for nothing.
 // `children` is told while the row moves, since a mouse ends a swipe with a click.
-export function RowSwipe({ right, left, enabled, onSwipe, testID, children }) {
+export function RowSwipe({ right, left, enabled, onSwipe, id, children }) {
   const offset = useSharedValue(0);
+  const startedOn = useSharedValue(null);
   const [moving, setMoving] = useState(false);
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
@@ -60,16 +62,24 @@ export function RowSwipe({ right, left, enabled, onSwipe, testID, children }) {
       setTimeout(() => setMoving(false), SETTLING_TIME);
     }
     return Gesture.Pan()
-      .withTestId(testID)
+      .withTestId(`swipe-${id}`)
       .enabled(enabled)
       .activeOffsetX([-SLOP, SLOP])
       .failOffsetY([-SLOP, SLOP])
-      .onStart(() => scheduleOnRN(setMoving, true))
-      .onUpdate(({ translationX }) => offset.set(translationX))
+      .onStart(() => {
+        startedOn.set(id);
+        scheduleOnRN(setMoving, true);
+      })
+      .onUpdate(({ translationX }) =>
+        offset.set(startedOn.get() === id ? translationX : 0),
+      )
       .onEnd(({ translationX }, finished) =>
-        scheduleOnRN(release, finished ? translationX : 0),
+        scheduleOnRN(
+          release,
+          finished && startedOn.get() === id ? translationX : 0,
+        ),
       );
-  }, [testID, enabled, offset, onSwipe, right.value, left.value]);
+  }, [id, enabled, offset, startedOn, onSwipe, right.value, left.value]);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

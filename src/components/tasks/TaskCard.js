@@ -22,7 +22,7 @@ export const TaskCard = memo(function TaskCard(props) {
   );
   return (
     <RowSwipe
-      testID={`swipe-${task.id}`}
+      id={task.id}
       enabled={Boolean(onStatus)}
       right={moveTo(main)}
       left={moveTo(other)}
