@@ -94,6 +94,7 @@ test.describe("at midnight in Japan", () => {
   const userId = hajime.users.find(({ role }) => role === "staff").id;
   hajime.shifts = [
     { userId, date: EVE, startTime: "16:30", endTime: "09:30", note: "夜勤" },
+    { userId, date: "2027-02-02", startTime: "25:00", endTime: "29:00" },
   ];
   test.use({ standInOptions: { seed } });
 
@@ -137,5 +138,10 @@ test.describe("at midnight in Japan", () => {
       await expect(phone.button(/^七日後/)).toBeVisible();
       await expect(phone.button(/^(夜間巡回|八日後)/)).toHaveCount(0);
       await expect(phone.button(/^On shift · Yesterday · 夜勤/)).toBeVisible();
+
+      await phone.page.clock.fastForward("10:00:00");
+      await expect(
+        phone.button(/^Next shift · Wed, Feb 3\s*1:00 – 5:00/),
+      ).toBeVisible();
     });
 });

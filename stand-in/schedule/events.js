@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import * as v from "valibot";
 import {
+  byStart,
   eventChanges,
   eventRecord,
   mayChangeEvent,
@@ -44,17 +45,20 @@ const touching = ({ startAt, endAt }) => ({
   orderBy: ["startAt", "rowid"],
 });
 
-export function todaysEvents({ db, user, today }) {
+// On a crowded day, events that are over give up their places first.
+export function todaysEvents({ db, user, today, now }) {
   const listing = touching(spanOfDays(today));
-  return previewOf(
+  const { items, total } = previewOf(
     db,
     {
       ...listing,
       where: [...listing.where, MINE],
-      values: { ...listing.values, me: user.id },
+      values: { ...listing.values, me: user.id, now },
+      orderBy: ["endAt < :now", ...listing.orderBy],
     },
     EVENTS_ON_HOME,
   );
+  return { items: items.sort(byStart), total };
 }
 
 // `before` is missing for a new event, and `after` for a deleted one.

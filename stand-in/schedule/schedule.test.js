@@ -126,6 +126,20 @@ test("a period lists the events that touch it, and Home mine of today", async (t
   assert.equal((await staff.call("GET", "/events?from=soon")).status, 422);
 });
 
+test("a crowded morning leaves room on Home for the evening's event", async (t) => {
+  const { staff } = await sakura(t, {}, "2027-01-06T17:00");
+  const add = (title, hour) =>
+    staff.post("/events", {
+      title,
+      startAt: at(`2027-01-06T${hour}:00`),
+      endAt: at(`2027-01-06T${hour}:30`),
+    });
+  for (let count = 0; count < 20; count += 1) await add("morning", "09");
+  await add("evening", "18");
+  const { events } = await staff.get("/dashboard");
+  assert.deepEqual([titles(events).at(-1), events.total], ["evening", 21]);
+});
+
 test("attendees hear of an invitation, a change and a cancellation; the actor never does", async (t) => {
   const { staff, approver, admin } = await sakura(t);
   const reasons = () =>

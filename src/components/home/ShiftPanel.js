@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, space, themed } from "../../assets/theme";
 import { formatNearbyDay } from "../../helpers/format";
+import { daysBetween, japanDate } from "../../helpers/japanTime";
 import { formatShiftHours } from "../../rules/scheduleWording";
 import { shiftSpan } from "../../rules/shifts";
 import { Icon } from "../Icon";
@@ -24,10 +25,11 @@ function Progress({ shift, now }) {
 export function ShiftPanel({ shift, underWay, now, today, onPress }) {
   const styles = useStyles();
   const t = useT();
+  // A shift written as 25:00 starts on the day after its date.
+  const day = japanDate(shiftSpan(shift).startAt);
   const caption = [
     t(underWay ? "home.onShift" : "home.nextShift"),
-    !(underWay && shift.date === today) &&
-      formatNearbyDay(shift.date, t.language, today),
+    !(underWay && day === today) && formatNearbyDay(day, t.language, today),
     shift.note,
   ];
   return (
@@ -41,7 +43,7 @@ export function ShiftPanel({ shift, underWay, now, today, onPress }) {
           {caption.filter(Boolean).join(" · ")}
         </Text>
         <Text type="section" color="onFill">
-          {formatShiftHours(shift, t.language)}
+          {formatShiftHours(shift, t.language, daysBetween(shift.date, day))}
         </Text>
         {underWay && <Progress shift={shift} now={now} />}
       </View>

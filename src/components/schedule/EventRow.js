@@ -1,29 +1,48 @@
+import { StyleSheet } from "react-native";
 import { useT } from "../../assets/locales";
 import { formatEventTime } from "../../rules/scheduleWording";
-import { Row } from "../Row";
+import { Pill } from "../Pill";
+import { Row, Wrap } from "../Row";
+import { Text } from "../Text";
 import { Tile } from "../Tile";
 
 // `date` is the day that the list is about: an event within it shows only its hours.
-export function EventRow({ event, date, tone = "soft", trailing, onOpen }) {
+export function EventRow({ event, date, tone, badge, onOpen }) {
   const t = useT();
+  const details = [
+    formatEventTime(event, t.language, { shownDay: date }),
+    event.place,
+  ].filter(Boolean);
   return (
     <Row
-      chevron
       title={event.title}
-      subtitle={[
-        formatEventTime(event, t.language, { shownDay: date }),
-        event.place,
-      ]
-        .filter(Boolean)
-        .join(" · ")}
       leading={
         <Tile
           tone={tone}
           icon={event.allDay ? "sunny-outline" : "time-outline"}
         />
       }
-      trailing={trailing}
       onPress={() => onOpen(event)}
-    />
+    >
+      <Wrap style={styles.details}>
+        {badge && <Pill tone={tone} text={badge} />}
+        {details.map((text, index) => (
+          <Text
+            key={index}
+            type="meta"
+            color="secondary"
+            numberOfLines={2}
+            style={styles.detail}
+          >
+            {text}
+          </Text>
+        ))}
+      </Wrap>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { rowGap: 0 },
+  detail: { flexShrink: 1 },
+});

@@ -2,7 +2,6 @@ import { useCallback } from "react";
 import { useT } from "../../assets/locales";
 import { ApplicationRow } from "../../components/approvals/ApplicationRow";
 import { Preview } from "../../components/home/Preview";
-import { Pill } from "../../components/Pill";
 import { EventRow } from "../../components/schedule/EventRow";
 import { TaskRow } from "../../components/tasks/TaskRow";
 import { useSetTaskStatus } from "../../hooks/tasks/useTaskStatus";
@@ -28,11 +27,7 @@ export function TodaysEvents({ events, now, today, navigation, onSeeAll }) {
           event={event}
           date={today}
           tone={EVENT_TONES[progress]}
-          trailing={
-            progress === "underWay" && (
-              <Pill tone="accent" text={t("home.underWay")} />
-            )
-          }
+          badge={progress === "underWay" && t("home.underWay")}
           onOpen={({ id }) => navigation.navigate("Event", { id })}
         />
       );
