@@ -219,6 +219,16 @@ test("00:00 as an end means the end of the day that the event starts", () => {
   );
 });
 
+test("an end that passes through 00:00 comes back to the starting day", () => {
+  const late = event("2027-01-06T22:00", "2027-01-07T00:00");
+  for (const [change, end] of [
+    [{ time: "23:30" }, "2027-01-06T23:30"],
+    [{ time: "02:00" }, "2027-01-07T02:00"],
+    [{ date: "2027-01-08" }, "2027-01-08T00:00"],
+  ])
+    assert.equal(moveEnd(late, change).endAt, at(end));
+});
+
 test("moving the start to mend an end before it leaves the end alone", () => {
   const values = event("2027-01-06T14:00", "2027-01-06T11:00");
   assert.deepEqual(moveStart(values, { time: "10:00" }), {

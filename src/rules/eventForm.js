@@ -1,14 +1,9 @@
-import {
-  addDays,
-  HOUR,
-  instantAt,
-  japanDate,
-  japanTime,
-} from "../helpers/japanTime.js";
+import { HOUR, instantAt, japanDate, japanTime } from "../helpers/japanTime.js";
 import {
   endsBeforeStart,
   firstDayOf,
   lastDayOf,
+  spanOfDays,
   withWholeDays,
 } from "./events.js";
 
@@ -72,11 +67,19 @@ export function moveStart(values, change) {
 }
 
 // A picker has no 24:00, so 00:00 on the day that the event starts means the end of that day.
+// Going on from there to a time after the start comes back to that day.
 export function moveEnd(values, change) {
   const { date, time } = { ...shownEnd(values), ...change };
+  const firstDay = firstDayOf(values);
   const endAt = instantAt(date, time);
   const meansEndOfDay =
     time === MIDNIGHT &&
-    (values.allDay || (date === firstDayOf(values) && endAt < values.startAt));
-  return { endAt: meansEndOfDay ? instantAt(addDays(date, 1)) : endAt };
+    (values.allDay || (date === firstDay && endAt < values.startAt));
+  if (meansEndOfDay) return { endAt: spanOfDays(date).endAt };
+  const sameDay = instantAt(firstDay, time);
+  const comesBack =
+    change.time &&
+    values.endAt === spanOfDays(firstDay).endAt &&
+    sameDay > values.startAt;
+  return { endAt: comesBack ? sameDay : endAt };
 }
