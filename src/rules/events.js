@@ -103,6 +103,7 @@ const compare = (a, b) => Number(a > b) - Number(a < b);
 export const byStart = (a, b) =>
   compare(a.startAt, b.startAt) ||
   compare(b.endAt, a.endAt) ||
+  compare(a.title, b.title) ||
   compare(a.id, b.id);
 
 // The other events that hold one of this one's attendees at the same time.

@@ -10,7 +10,7 @@ import { eventTone, spoken } from "./wording";
 
 const TITLE_LINE = 20;
 const PADDING = 5;
-const NARROW = 100;
+const NARROW = 90;
 const TONES_BY_WEIGHT = ["accent", "blue", "neutral"];
 
 const frameOf = ({ top, bottom, left, right }, { heightOf }, origin = 0) => ({

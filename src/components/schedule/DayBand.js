@@ -8,7 +8,7 @@ import { eventTone, shiftWords, spoken } from "./wording";
 
 const MOST_BARS = 2;
 
-function Bar({ text, tone, compact, lines = 1, style }) {
+function Bar({ text, tone, compact, lines, style }) {
   const { tones } = usePalette();
   return (
     <View
@@ -22,6 +22,7 @@ function Bar({ text, tone, compact, lines = 1, style }) {
         bold
         type={compact ? "tiny" : "tag"}
         tone={tone}
+        center={compact}
         numberOfLines={lines}
       >
         {text}
@@ -47,7 +48,7 @@ export function DayBand({ day, me, compact, onOpen }) {
             key={index}
             tone="teal"
             compact={compact}
-            lines={compact ? 1 : 2}
+            lines={compact && !part.carriedOver ? 1 : 2}
             text={compact ? shortName : `${name}  ${hours}`}
           />
         );
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
   band: { flex: 1, gap: 2, paddingHorizontal: 1, paddingBottom: space.tiny },
   wide: { paddingRight: space.tiny },
   bar: { paddingHorizontal: space.small, paddingVertical: 2, borderRadius: 6 },
-  compactBar: { padding: 2, borderRadius: 4 },
+  compactBar: { paddingVertical: 2, borderRadius: 4 },
   events: { minHeight: size.target, gap: 2 },
   event: { flexGrow: 1, justifyContent: "center" },
 });

@@ -11,7 +11,6 @@ import { PageSwipe } from "./PageSwipe";
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 const WORKDAY_START = 8 * 60;
 const LEAD_IN = 15;
-const PAST_SHOWN = { day: 120, week: 7 * 60 };
 
 const HourLines = memo(function HourLines({ hourHeight }) {
   const styles = useStyles();
@@ -33,7 +32,7 @@ function NowLine({ now, days, heightOf }) {
   const index = days.findIndex(({ date }) => date === japanDate(now));
   if (index < 0) return null;
   const place = {
-    top: heightOf(minutesOfDay(japanTime(now))) - 1,
+    top: heightOf(minutesOfDay(japanTime(now))),
     left: `${(index * 100) / days.length}%`,
     width: `${100 / days.length}%`,
   };
@@ -44,17 +43,22 @@ function NowLine({ now, days, heightOf }) {
   );
 }
 
-function minuteToShow(days, now, compact) {
+// The minute to put at the top of a window that shows `minutesShown`.
+function firstMinute(days, now, compact, minutesShown) {
+  const justBefore = (minute) => minute - (minute % 60) - LEAD_IN;
   const minute = minutesOfDay(japanTime(now));
   const showsToday = days.some(({ date }) => date === japanDate(now));
   if (compact)
     return showsToday
-      ? Math.max(Math.min(minute, WORKDAY_START), minute - PAST_SHOWN.week)
-      : WORKDAY_START;
-  if (showsToday) return minute - PAST_SHOWN.day;
+      ? Math.max(
+          justBefore(Math.min(minute, WORKDAY_START)),
+          minute - minutesShown * 0.7,
+        )
+      : justBefore(WORKDAY_START);
+  if (showsToday) return minute - minutesShown * 0.3;
   const [{ timed, shifts }] = days;
   const first = [...timed, ...shifts].find(({ start }) => start > 0);
-  return (first ?? timed[0])?.start ?? WORKDAY_START;
+  return justBefore((first ?? timed[0])?.start ?? WORKDAY_START);
 }
 
 // Scrolls to the hours that matter whenever `anchor` changes, and otherwise stays where the user left it.
@@ -72,10 +76,20 @@ export function TimeGrid({
   const scroller = useRef(null);
   const { heightOf, hourHeight, compact } = metrics;
 
+  const windowHeight = useRef(0);
+
   function reveal() {
-    const minute = minuteToShow(days, now, compact);
-    const y = heightOf(Math.max(0, minute - (minute % 60) - LEAD_IN));
+    const minutesShown = windowHeight.current / heightOf(1);
+    const y = heightOf(
+      Math.max(0, firstMinute(days, now, compact, minutesShown)),
+    );
     scroller.current.scrollTo({ y, animated: false });
+  }
+
+  function onLayout({ nativeEvent: { layout } }) {
+    const measuredBefore = windowHeight.current > 0;
+    windowHeight.current = layout.height || windowHeight.current;
+    if (!measuredBefore) reveal();
   }
 
   const revealAnchor = useEffectEvent(reveal);
@@ -94,6 +108,7 @@ export function TimeGrid({
       tabIndex={0}
       aria-label={t("schedule.hours")}
       refreshControl={<Refresher onRefresh={onRefresh} />}
+      onLayout={onLayout}
       onContentSizeChange={onContentSizeChange}
       contentContainerStyle={styles.content}
     >
@@ -126,12 +141,12 @@ const useStyles = themed((palette) => ({
   },
   now: {
     position: "absolute",
-    height: 2,
+    height: 1,
     backgroundColor: palette.holiday,
     pointerEvents: "none",
   },
   nowDot: {
-    top: -3,
+    top: -3.5,
     width: space.small,
     height: space.small,
     borderRadius: radius.round,

@@ -47,7 +47,7 @@ export function useWeek(weekStart, date, scope) {
   );
   return {
     days,
-    loaded: events.data !== undefined,
+    loaded: Boolean(events.data && shifts.data),
     error: events.error ?? shifts.error,
     refresh: () => Promise.all([events.refresh(), shifts.refresh()]),
   };
