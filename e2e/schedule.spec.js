@@ -222,7 +222,7 @@ test.describe("with a night shift before New Year's week", () => {
       );
 
       await choose(phone, "Week");
-      await expect(phone.text("–9:30")).toBeVisible();
+      await expect(phone.text("Until 9:30")).toBeVisible();
       await expect(phone.button("夜警, Thu, Dec 31 22:00 – 24:00")).toHaveCount(
         1,
       );
@@ -242,4 +242,81 @@ test.describe("with a night shift before New Year's week", () => {
       await expect(day("2026-12-27")).toContainText("夜勤16:30 – 9:30 (+1)");
       await expect(day("2026-12-28")).toContainText("until 9:30");
     });
+});
+
+test("a slow save leaves the screen alone once its form is closed, and offers the event", async ({
+  phone,
+}) => {
+  await openSchedule(phone);
+  let answer;
+  const reply = new Promise((resolve) => (answer = resolve));
+  await phone.page.route("**/api/events", async (route) => {
+    await reply;
+    await route.continue();
+  });
+  await phone.press("New event");
+  await phone.field("Title").fill("棚卸し");
+  await phone.press("Save");
+  await phone.press("Back");
+  await phone.press("Discard");
+  await phone.openFromMore(/^Work schedule/);
+  answer();
+  await phone.press("View");
+  await expect(phone.role("heading", "棚卸し")).toBeVisible();
+  await phone.press("Back");
+  await expect(phone.role("heading", "Work schedule")).toBeVisible();
+});
+
+test("a day whose shifts did not load does not pass for a day off", async ({
+  phone,
+}) => {
+  await phone.page.route("**/api/shifts?*", (route) => route.abort());
+  await openSchedule(phone);
+  await expect(
+    phone.text(/^Needs connection. Events and shifts/),
+  ).toBeVisible();
+});
+
+test("the grid opens with the present in view on a small phone", async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
+  await openSchedule(phone, "2027-01-06T14:55");
+  for (const view of ["Day", "Week"]) {
+    await choose(phone, view);
+    await expect(phone.page.getByTestId("now-line")).toBeInViewport();
+  }
+});
+
+test("a start and an end are kept and sent as a pair", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  await openSchedule(phone);
+  await phone.press("Next day");
+  await phone.press("New event");
+  await phone.field("Title").fill("棚卸し");
+  await phone.press("2 hr");
+  await phone.page.waitForFunction(
+    (end) => Object.values(localStorage).join().includes(end),
+    at("2027-01-07T11:00"),
+  );
+  await phone.restart();
+  await phone.tab("Schedule").click();
+  await phone.press("New event");
+  await expect(phone.field("Start date")).toHaveValue("2027-01-07");
+  await phone.press("Save");
+
+  await phone.press("View");
+  await phone.press("Edit");
+  await phone.press("30 min");
+  const [{ id }] = await stored(staff);
+  await staff.patch(
+    `/events/${id}`,
+    event("期末棚卸し", "2027-01-04T09:00", "2027-01-04T11:00"),
+  );
+  await phone.press("Save");
+  await expect(phone.text("Thu, Jan 7 9:00 – 9:30")).toBeVisible();
+  await expect(phone.role("heading", "期末棚卸し")).toBeVisible();
 });

@@ -16,13 +16,14 @@ export const en = {
   hours: "Hours of the day",
   nothingPlanned: "No events. Tap a time to add one.",
   notLoaded:
-    "Needs connection. These events will load when you are back online.",
+    "Needs connection. Events and shifts will load when you are back online.",
   event: "Event",
   new: "New event",
   edit: "Edit event",
   duplicate: "Duplicate",
   duplicating: "Duplicate event",
   saved: "Event saved",
+  view: "View",
   deleted: "Event deleted",
   fields: {
     title: "Title",
@@ -57,8 +58,8 @@ export const en = {
     notifies: "“%{title}” will be deleted, and its attendees notified.",
   },
   shift: "Shift",
-  morningAfter: "Night ends",
-  morningAfterShort: "–%{time}",
+  morningAfter: "Overnight",
+  morningAfterShort: "Until\n%{time}",
   shiftUntil: "until %{time}",
   roster: {
     title: "Work schedule",
@@ -92,13 +93,15 @@ export const ja = {
   more: "他%{count}件",
   hours: "時間帯",
   nothingPlanned: "予定はありません。時間帯をタップして追加できます。",
-  notLoaded: "接続が必要です。この期間の予定は、接続が戻ると表示されます。",
+  notLoaded:
+    "接続が必要です。この期間の予定とシフトは、接続が戻ると表示されます。",
   event: "予定",
   new: "新規予定",
   edit: "予定を編集",
   duplicate: "複製",
   duplicating: "予定を複製",
   saved: "予定を保存しました",
+  view: "表示",
   deleted: "予定を削除しました",
   fields: {
     title: "タイトル",
@@ -134,7 +137,7 @@ export const ja = {
   },
   shift: "シフト",
   morningAfter: "明け",
-  morningAfterShort: "〜%{time}",
+  morningAfterShort: "明け\n%{time}",
   shiftUntil: "%{time}まで",
   roster: {
     title: "勤務表",

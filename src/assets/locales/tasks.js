@@ -39,6 +39,7 @@ export const en = {
   readOnly: "Only its assignee, its creator or an administrator can change it.",
   onlySaved: "Showing only the tasks saved on this device.",
   created: "Task created",
+  view: "View",
   saved: "Task saved",
   deleted: "Task deleted",
   remove: {
@@ -102,6 +103,7 @@ export const ja = {
   readOnly: "変更できるのは担当者・作成者・管理者のみです。",
   onlySaved: "この端末に保存済みのタスクのみ表示しています。",
   created: "タスクを作成しました",
+  view: "表示",
   saved: "タスクを保存しました",
   deleted: "タスクを削除しました",
   remove: {

@@ -1,6 +1,6 @@
 import { useT } from "../../assets/locales";
 import { formatDay, formatMoment } from "../../helpers/format";
-import { daysBetween } from "../../helpers/japanTime";
+import { daysBetween, deviceIsInJapanTime } from "../../helpers/japanTime";
 import { isOverdue } from "../../rules/tasks";
 import { RowGroup } from "../Card";
 import { Pill } from "../Pill";
@@ -34,7 +34,11 @@ export function TaskFacts({ task, today, assignee, creator }) {
         }
         title={
           task.dueDate
-            ? formatDay(task.dueDate, t.language, "full")
+            ? formatDay(
+                task.dueDate,
+                t.language,
+                task.dueDate.startsWith(today.slice(0, 4)) ? "heading" : "full",
+              )
             : t("tasks.noDueDate")
         }
         subtitle={t("tasks.fields.dueDate")}
@@ -59,7 +63,12 @@ export function TaskFacts({ task, today, assignee, creator }) {
       />
       <Row
         leading={<Tile icon="time-outline" tone="neutral" />}
-        title={formatMoment(task.updatedAt, t.language, today)}
+        title={
+          formatMoment(task.updatedAt, t.language, today) +
+          (deviceIsInJapanTime(task.updatedAt)
+            ? ""
+            : ` ${t("common.japanTime")}`)
+        }
         subtitle={t("tasks.fields.updatedAt")}
       />
     </RowGroup>

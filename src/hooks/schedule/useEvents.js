@@ -1,5 +1,4 @@
 import { changeEvent, createEvent, deleteEvent } from "../../api/events";
-import { useT } from "../../assets/locales";
 import { isGone } from "../../libs/cache";
 import {
   eventQuery,
@@ -19,11 +18,10 @@ import {
   withWholeDays,
 } from "../../rules/events";
 import { useCache, useConnection, useMe } from "../useConnection";
-import { useAsk, useToast } from "../useFeedback";
 import { usePeople } from "../usePeople";
+import { useRecordDeletion } from "../useRecordDeletion";
 import { useRecordForm } from "../useRecordForm";
 import { useRecord } from "../useServerData";
-import { useWrite } from "../useWrite";
 import { useEventsOfWeeks } from "./useCalendar";
 
 const MONDAY = 1;
@@ -42,7 +40,8 @@ export function useEvent(id) {
 export function useEventForm({ event, original, slot, onSaved }) {
   const me = useMe();
   const people = usePeople();
-  const { clock } = useConnection().device;
+  const connection = useConnection();
+  const { clock } = connection.device;
 
   function initialValues() {
     if (event) return formValuesOf(event);
@@ -60,11 +59,12 @@ export function useEventForm({ event, original, slot, onSaved }) {
     initial: initialValues(),
     draftName: `event:${event?.id ?? (original ? `copy:${original.id}` : "new")}`,
     schema: newEvent,
+    together: ["startAt", "endAt", "allDay"],
     toRecord: withWholeDays,
     create: createEvent,
     update: changeEvent,
     roots: ["event"],
-    store: storeEvent,
+    store: (client, saved) => storeEvent(connection, client, saved),
     onSaved,
   });
 }
@@ -84,34 +84,10 @@ export function useClashes(event) {
   return { clashes: clashesOf(event, [...events].sort(byStart)), failed };
 }
 
-export function useDeleteEvent(onDeleted) {
-  const t = useT();
-  const ask = useAsk();
-  const toast = useToast();
-  const me = useMe();
-  const { drafts } = useConnection();
-  const write = useWrite({
-    roots: ["event"],
+export const useDeleteEvent = () =>
+  useRecordDeletion({
+    module: "schedule",
+    root: "event",
     send: deleteEvent,
-    store: (client, result, id) => forgetEvent(client, id),
+    forget: forgetEvent,
   });
-
-  async function remove({ id, title, attendeeIds }) {
-    const othersAttend = attendeeIds.some((each) => each !== me.id);
-    const confirmed = await ask({
-      danger: true,
-      icon: "trash-outline",
-      title: t("schedule.remove.title"),
-      message: t(`schedule.remove.${othersAttend ? "notifies" : "message"}`, {
-        title,
-      }),
-      action: t("common.delete"),
-    });
-    if (!confirmed || !(await write.run(id)).succeeded) return;
-    drafts.remove(`event:${id}`).catch(toast.failure);
-    onDeleted();
-    toast(t("schedule.deleted"));
-  }
-
-  return { remove, busy: write.busy };
-}

@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 import { changeTask, createTask, deleteTask } from "../../api/tasks";
-import { useT } from "../../assets/locales";
 import { isGone } from "../../libs/cache";
 import {
   findListedTask,
@@ -12,10 +11,9 @@ import { taskQuery } from "../../libs/tasks/queries";
 import { withChange } from "../../libs/tasks/statusChanges";
 import { newTask } from "../../rules/tasks";
 import { useCache, useConnection, useMe } from "../useConnection";
-import { useAsk, useToast } from "../useFeedback";
+import { useRecordDeletion } from "../useRecordDeletion";
 import { useRecordForm } from "../useRecordForm";
 import { useRecord } from "../useServerData";
-import { useWrite } from "../useWrite";
 import { useStatusChanges } from "./useTaskStatus";
 
 // A task that any list has shown opens from that copy, without waiting for the server.
@@ -35,30 +33,13 @@ export function useTask(id) {
   };
 }
 
-export function useDeleteTask(onDeleted) {
-  const t = useT();
-  const ask = useAsk();
-  const toast = useToast();
-  const write = useWrite({
+export const useDeleteTask = () =>
+  useRecordDeletion({
+    module: "tasks",
+    root: "task",
     send: deleteTask,
-    roots: ["task"],
-    store: (client, _, id) => forgetTask(client, id),
+    forget: forgetTask,
   });
-
-  async function run({ id, title }) {
-    const agreed = await ask({
-      danger: true,
-      title: t("tasks.remove.title"),
-      message: t("tasks.remove.message", { title }),
-      action: t("common.delete"),
-    });
-    if (!agreed || !(await write.run(id)).succeeded) return;
-    onDeleted();
-    toast(t("tasks.deleted"));
-  }
-
-  return { run, busy: write.busy };
-}
 
 // Edits `task`, or creates one without it. The status is left to the outbox.
 export function useTaskForm(task, onSaved) {

@@ -6,10 +6,13 @@ import {
   startOfMonth,
   startOfWeek,
 } from "../../helpers/japanTime.js";
-import { spanOfDays, touches } from "../../rules/events.js";
+import { byStart, isMyEvent, spanOfDays, touches } from "../../rules/events.js";
 import { SHIFT_REACH_DAYS } from "../../rules/shifts.js";
 
 const WEEKS = ["event", "week"];
+const HOME = ["dashboard"];
+
+const eventKey = (id) => ["event", "one", id];
 
 // Sunday to Sunday, so that one query serves a week whichever day the user starts it on.
 const spanAround = (monday) =>
@@ -25,7 +28,7 @@ export function weekQuery({ request }, weekStart) {
 }
 
 export const eventQuery = ({ request }, id) => ({
-  queryKey: ["event", "one", id],
+  queryKey: eventKey(id),
   queryFn: () => readEvent(request, id),
 });
 
@@ -54,9 +57,9 @@ export function newestCopyOf(client, id) {
         dataUpdatedAt,
       }));
   return [
-    ...copiesIn(["event", "one", id], (event) => [event]),
+    ...copiesIn(eventKey(id), (event) => [event]),
     ...copiesIn(WEEKS, (events) => events),
-    ...copiesIn(["dashboard"], (home) => home.events.items),
+    ...copiesIn(HOME, (home) => home.events.items),
   ]
     .filter(({ event }) => event)
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0]?.event;
@@ -75,9 +78,30 @@ function replaceInWeeks(client, id, replacements) {
   }
 }
 
-export function storeEvent(client, event) {
-  replaceInWeeks(client, event.id, [event]);
-  client.setQueryData(["event", "one", event.id], event);
+function replaceOnHome(client, id, replacements) {
+  client.setQueryData(HOME, (home) => {
+    if (!home) return undefined;
+    const { items, total } = home.events;
+    const kept = [
+      ...items.filter((event) => event.id !== id),
+      ...replacements.filter((event) => touches(event, spanOfDays(home.date))),
+    ].sort(byStart);
+    return {
+      ...home,
+      events: { items: kept, total: total - items.length + kept.length },
+    };
+  });
 }
 
-export const forgetEvent = (client, id) => replaceInWeeks(client, id, []);
+// Puts the server's reply wherever the event shows, since the signal may be gone before the next fetch.
+export function storeEvent({ user }, client, event) {
+  replaceInWeeks(client, event.id, [event]);
+  replaceOnHome(client, event.id, isMyEvent(user, event) ? [event] : []);
+  client.setQueryData(eventKey(event.id), event);
+}
+
+export function forgetEvent(client, id) {
+  replaceInWeeks(client, id, []);
+  replaceOnHome(client, id, []);
+  client.removeQueries({ queryKey: eventKey(id) });
+}

@@ -9,6 +9,7 @@ import {
 import { phoneFor } from "../../../testing/device.js";
 import { standInFor } from "../../../testing/standIn.js";
 import { until } from "../../../testing/until.js";
+import { dashboardQuery } from "../home/queries.js";
 import schedule from "./feature.js";
 import {
   eventQuery,
@@ -69,10 +70,33 @@ test("a saved event moves between cached weeks, and a deleted one leaves them", 
   );
   await Promise.all(weeks.map((week) => client.fetchQuery(week)));
   const counts = () => weeks.map((week) => cached(week).length);
-  storeEvent(client, { ...event, ...on("2027-01-13") });
+  storeEvent(connection, client, { ...event, ...on("2027-01-13") });
   assert.deepEqual(counts(), [0, 1]);
   forgetEvent(client, event.id);
   assert.deepEqual(counts(), [0, 0]);
+});
+
+test("Home shows a save and a deletion without another fetch", async (t) => {
+  const { connection, client, staff, cached } = await signedIn(t);
+  const home = dashboardQuery(connection);
+  const { date } = await client.fetchQuery(home);
+  const event = await staff.post("/events", on(date, "new"));
+  const shown = () => cached(home).events;
+  const none = { items: [], total: 0 };
+
+  storeEvent(connection, client, event);
+  assert.deepEqual(shown(), { items: [event], total: 1 });
+  for (const change of [
+    on(addDays(date, 1)),
+    { createdBy: "other", attendeeIds: ["other"] },
+  ]) {
+    storeEvent(connection, client, { ...event, ...change });
+    assert.deepEqual(shown(), none);
+    storeEvent(connection, client, event);
+  }
+  forgetEvent(client, event.id);
+  assert.deepEqual(shown(), none);
+  assert.equal(newestCopyOf(client, event.id), undefined);
 });
 
 test("an event opens as last read, even if it was opened by itself earlier", async (t) => {

@@ -38,9 +38,19 @@ function EventForm({ title, navigation, event, original, slot }) {
     original,
     slot,
     onSaved({ id }) {
-      if (original) navigation.popTo("Event", { id });
-      else navigation.goBack();
-      toast(t("schedule.saved"));
+      if (navigation.isFocused()) {
+        if (original) navigation.popTo("Event", { id });
+        else navigation.goBack();
+      }
+      // A new event may lie outside the day on screen.
+      toast(
+        t("schedule.saved"),
+        !event &&
+          !original && {
+            title: t("schedule.view"),
+            onPress: () => navigation.navigate("Event", { id }),
+          },
+      );
     },
   });
   const { values, errors } = form;

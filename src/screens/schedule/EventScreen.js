@@ -2,9 +2,10 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { space } from "../../assets/theme";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Card, RowGroup, Section } from "../../components/Card";
 import { Icon } from "../../components/Icon";
+import { StaleNotice } from "../../components/PagedList";
 import { Row, Wrap } from "../../components/Row";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { Loaded } from "../../components/States";
@@ -79,21 +80,27 @@ export function EventScreen({ navigation, route }) {
   const people = usePeople();
   const { id } = route.params;
   const record = useEvent(id);
-  const deletion = useDeleteEvent(navigation.goBack);
+  const deletion = useDeleteEvent();
   const mayChange = record.data && mayChangeEvent(me, record.data);
 
   const whenOf = (event) =>
     formatEventTime(event, t.language, { today }) +
     (deviceIsInJapanTime(event.startAt) ? "" : ` ${t("common.japanTime")}`);
 
+  function remove({ title, attendeeIds }) {
+    const othersAttend = attendeeIds.some((each) => each !== me.id);
+    const warning = othersAttend ? "notifies" : "message";
+    deletion.remove(id, t(`schedule.remove.${warning}`, { title }));
+  }
+
   return (
     <Screen
       title={t("schedule.event")}
-      footer={
+      actions={
         mayChange && (
-          <Button
+          <IconButton
             icon="create-outline"
-            title={t("common.edit")}
+            label={t("common.edit")}
             onPress={() => navigation.navigate("EventForm", { id })}
           />
         )
@@ -102,6 +109,7 @@ export function EventScreen({ navigation, route }) {
       <Loaded record={record}>
         {(event) => (
           <ScrollBody onRefresh={record.refresh}>
+            <StaleNotice error={record.error} onRetry={record.refresh} />
             <Card padded style={styles.facts}>
               <Text selectable type="large" role="heading" aria-level={2}>
                 {event.title}
@@ -131,7 +139,7 @@ export function EventScreen({ navigation, route }) {
                   icon="trash-outline"
                   title={t("common.delete")}
                   busy={deletion.busy}
-                  onPress={() => deletion.remove(event)}
+                  onPress={() => remove(event)}
                   style={styles.action}
                 />
               )}

@@ -27,9 +27,14 @@ function TaskForm({ task, navigation }) {
   const today = useToday();
   const people = usePeople();
   const [choosing, setChoosing] = useState(false);
-  const form = useTaskForm(task, () => {
+  const form = useTaskForm(task, ({ id }) => {
     if (navigation.isFocused()) navigation.goBack();
-    toast(t(task ? "tasks.saved" : "tasks.created"));
+    if (task) return toast(t("tasks.saved"));
+    // A new task may belong to none of the lists on screen.
+    toast(t("tasks.created"), {
+      title: t("tasks.view"),
+      onPress: () => navigation.navigate("Task", { id }),
+    });
   });
   const assignee = people.find(form.values.assigneeId);
   const quickDates = [

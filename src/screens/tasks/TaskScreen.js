@@ -59,9 +59,7 @@ export function TaskScreen({ navigation, route: { params } }) {
   const today = useToday();
   const { find } = usePeople();
   const record = useTask(params.id);
-  const deletion = useDeleteTask(
-    () => navigation.isFocused() && navigation.goBack(),
-  );
+  const deletion = useDeleteTask();
   const changeable = record.data && mayChangeTask(me, record.data);
   return (
     <Screen
@@ -104,7 +102,12 @@ export function TaskScreen({ navigation, route: { params } }) {
                   icon="trash-outline"
                   title={t("common.delete")}
                   busy={deletion.busy}
-                  onPress={() => deletion.run(task)}
+                  onPress={() =>
+                    deletion.remove(
+                      task.id,
+                      t("tasks.remove.message", { title: task.title }),
+                    )
+                  }
                 />
               )}
             </>
