@@ -2,14 +2,20 @@ import { locationRecord } from "../rules/locations.js";
 import { grantRecord, profileRecord, tokenPair } from "../rules/sessions.js";
 import { path } from "./http.js";
 
-export const findLocation = (request, code) =>
-  request({ url: path`/locations/${code}`, reply: locationRecord });
+export const findLocation = (request, code, signal) =>
+  request({ url: path`/locations/${code}`, signal, reply: locationRecord });
 
 export const logIn = (request, data) =>
   request({ method: "POST", url: "/auth/login", data, reply: grantRecord });
 
-export const startDemo = (request) =>
-  request({ method: "POST", url: "/auth/demo", data: {}, reply: grantRecord });
+export const startDemo = (request, signal) =>
+  request({
+    method: "POST",
+    url: "/auth/demo",
+    data: {},
+    signal,
+    reply: grantRecord,
+  });
 
 export const refreshTokens = (request, refreshToken) =>
   request({

@@ -1,15 +1,17 @@
 import { Failure } from "../api/failure.js";
 import { logIn, startDemo } from "../api/sessions.js";
-import { countUnsentWork, openConnection } from "./connection.js";
+import { openConnection } from "./connection.js";
+import {
+  withLinkRestored,
+  withLocation,
+  withoutLink,
+  withoutLocation,
+} from "./savedLocations.js";
 import { saveTokens, sessionKey } from "./session.js";
 import { scopeOf } from "./storage.js";
+import { readUnsentCount } from "./unsentWork.js";
 
-const withoutLocation = (state, code) => ({
-  ...state,
-  saved: state.saved.filter((each) => each.code !== code),
-  activeCode: state.activeCode === code ? null : state.activeCode,
-  link: state.link?.code === code ? null : state.link,
-});
+const DEACTIVATED = "account_inactive";
 
 // Starts and ends sessions. `inTurn` runs one change at a time; requests are made outside it.
 export function createAccounts({
@@ -34,13 +36,19 @@ export function createAccounts({
         .map(({ code, user }) => scopeOf(code, user.id)),
     );
 
-  const wipeFiles = (code) =>
-    Promise.allSettled(features.map(async ({ wipe }) => wipe?.(device, code)));
+  const wipeFiles = (code, options) =>
+    Promise.allSettled(
+      features.map(async ({ wipe }) => wipe?.(device, code, options)),
+    );
 
-  const unsentWorkAt = async (code) =>
-    locations.find(code)?.user
-      ? countUnsentWork(storeOf(locations.find(code)))
-      : 0;
+  const wipeCache = (location) =>
+    Promise.all([storeOf(location).clearCache(), wipeFiles(location.code)]);
+
+  async function unsentWorkAt(code) {
+    const location = locations.find(code);
+    if (connections.has(code)) return connections.get(code).status().unsent;
+    return location?.user ? readUnsentCount(storeOf(location)) : 0;
+  }
 
   async function connect(code) {
     const location = locations.find(code);
@@ -55,7 +63,13 @@ export function createAccounts({
       onNotice,
       onProfile: ({ user, location: { name, enabledPackages } }) =>
         whileOpen(() =>
-          locations.update(code, { user, name, enabledPackages }),
+          locations.change((state) =>
+            withLocation(withoutLink(state, "openedLink", code), code, {
+              user,
+              name,
+              enabledPackages,
+            }),
+          ),
         ),
       async onRefused(reason) {
         if (!location.isDemo) return whileOpen(() => expire(code, reason));
@@ -77,14 +91,18 @@ export function createAccounts({
   }
 
   async function expire(code, reason) {
-    const location = locations.find(code);
-    const endedBecause =
-      reason === "account_inactive" ? reason : "session_expired";
-    await locations.update(code, { hasSession: false, endedBecause });
+    const endedBecause = reason === DEACTIVATED ? reason : "session_expired";
+    await locations.change((state) =>
+      withLocation(withLinkRestored(state, code), code, {
+        hasSession: false,
+        endedBecause,
+      }),
+    );
     disconnect(code);
+    if (locations.state().activeCode !== code)
+      onNotice({ text: `locations.errors.${endedBecause}`, code });
+    if (endedBecause === DEACTIVATED) await wipeCache(locations.find(code));
     await device.keyStore.remove(sessionKey(code));
-    if (endedBecause === "account_inactive")
-      await Promise.all([storeOf(location).clearCache(), wipeFiles(code)]);
   }
 
   async function wipe(code) {
@@ -94,7 +112,7 @@ export function createAccounts({
       endedBecause: null,
     });
     disconnect(code);
-    await Promise.all([sweep(), wipeFiles(code)]);
+    await Promise.all([sweep(), wipeFiles(code, { unsentToo: true })]);
   }
 
   async function begin(code, { user, ...tokens }, lastEmail) {
@@ -111,20 +129,36 @@ export function createAccounts({
     await connect(code);
   }
 
-  async function signOut(code) {
-    const stored = JSON.parse(
-      await device.keyStore.get(sessionKey(code)).catch(() => null),
-    );
-    if (stored)
-      await revocations
-        .add(stored.refreshToken)
-        .catch(() => device.report("revocation_lost"));
-    await wipe(code);
+  async function retireTokens(code) {
+    const stored = JSON.parse(await device.keyStore.get(sessionKey(code)));
+    if (!stored) return;
+    await revocations.add(stored.refreshToken);
     await device.keyStore.remove(sessionKey(code));
-    await locations.change((state) => ({
-      ...state,
-      link: state.link?.code === code ? null : state.link,
-    }));
+  }
+
+  async function signOut(code) {
+    await wipe(code);
+    await locations.change((state) =>
+      withoutLink(withoutLink(state, "link", code), "openedLink", code),
+    );
+    await retireTokens(code).catch(() => {
+      throw new Failure("key_store");
+    });
+  }
+
+  // A deactivation that came after the session's end is first heard of here.
+  async function askForGrant(code, { email, password }) {
+    try {
+      return await logIn(http, { locationCode: code, email, password });
+    } catch (error) {
+      const lastEmail = locations.find(code)?.user?.email;
+      if (
+        error.code === DEACTIVATED &&
+        lastEmail?.toLowerCase() === email.toLowerCase()
+      )
+        await inTurn(() => expire(code, DEACTIVATED));
+      throw error;
+    }
   }
 
   return {
@@ -137,24 +171,26 @@ export function createAccounts({
           .map(({ code }) => connect(code)),
       );
     },
-    // Finishes a sign-out that a kill interrupted.
+    // Finishes a sign-out or a deactivation that a kill interrupted.
     tidy: () =>
       inTurn(async () => {
         await sweep();
-        for (const { code, hasSession, user } of locations.state().saved) {
-          if (!hasSession) await device.keyStore.remove(sessionKey(code));
-          if (!user) await wipeFiles(code);
+        for (const location of locations.state().saved) {
+          const { code, hasSession, user, endedBecause } = location;
+          if (!user) await wipeFiles(code, { unsentToo: true });
+          if (endedBecause === DEACTIVATED) await wipeCache(location);
+          if (!hasSession) await retireTokens(code);
         }
       }),
-    async startDemo(code, saveLocation) {
-      const grant = await startDemo(http);
+    async startDemo(code, signal, saveLocation) {
+      const grant = await startDemo(http, signal);
       await inTurn(async () => {
         await saveLocation();
         await begin(code, grant);
       });
     },
     async signIn(code, credentials, confirmDiscard) {
-      const grant = await logIn(http, { locationCode: code, ...credentials });
+      const grant = await askForGrant(code, credentials);
       const previous = locations.find(code)?.user;
       const isSomeoneElse = previous && previous.id !== grant.user.id;
       const unsent = isSomeoneElse ? await unsentWorkAt(code) : 0;
@@ -169,9 +205,8 @@ export function createAccounts({
       });
     },
     async clearCache(code) {
-      const { cache, store } = connections.get(code);
-      cache?.forget();
-      await Promise.all([store.clearCache(), wipeFiles(code)]);
+      connections.get(code).cache?.forget();
+      await wipeCache(locations.find(code));
     },
     signOut: (code) => inTurn(() => signOut(code)),
     forget: (code) =>

@@ -1,4 +1,3 @@
-import { readDashboard } from "../api/dashboard.js";
 import { createHttp, sessionHeaders } from "../api/http.js";
 import { readProfile } from "../api/sessions.js";
 import { createSignal } from "../helpers/signal.js";
@@ -8,15 +7,8 @@ import { createOutbox, isUnsent, readOutbox } from "./outbox.js";
 import { createReachability } from "./reachability.js";
 import { createSession } from "./session.js";
 import { createSocket } from "./socket.js";
-
-const RECOUNT_DELAY = 1000;
-
-export async function countUnsentWork(store) {
-  return (
-    (await readOutbox(store)).filter(isUnsent).length +
-    (await readDrafts(store)).length
-  );
-}
+import { countUnsent } from "./unsentWork.js";
+import { createWaitingCounts } from "./waitingCounts.js";
 
 // Everything that one user does at one location goes through this object, and through no other.
 export async function openConnection({
@@ -74,8 +66,6 @@ export async function openConnection({
 
   let awake = false;
   let closed = false;
-  let counts = null;
-  let recount;
   let absorbing = false;
   let wantsPrefetch = false;
 
@@ -98,6 +88,13 @@ export async function openConnection({
   const request = (config) =>
     requestOnce(config.method && device.newId())(config);
 
+  const counts = createWaitingCounts({
+    clock: device.clock,
+    request,
+    isWanted: () => awake && !connection.cache,
+    onChange: changes.emit,
+  });
+
   const tell = (event, ...details) => {
     for (const part of Object.values(connection.parts))
       part[event]?.(...details);
@@ -110,30 +107,14 @@ export async function openConnection({
     await onProfile(profile);
   }
 
-  async function refreshCounts() {
-    const dashboard = await readDashboard(request).catch(() => null);
-    counts = dashboard && {
-      approvals: dashboard.approvals.total,
-      messages: dashboard.unreadMessages,
-    };
-    changes.emit();
-  }
-
-  function recountSoon() {
-    recount ??= device.clock.setTimeout(() => {
-      recount = undefined;
-      if (awake && !connection.cache) refreshCounts();
-    }, RECOUNT_DELAY);
-  }
-
   function followReachability(online) {
-    if (!online) counts = null;
+    if (!online) counts.forget();
     changes.emit();
     if (!online || !awake) return;
     socket.wake();
     outbox.wake();
     connection.cache?.refreshFailed();
-    if (!connection.cache) recountSoon();
+    counts.refreshSoon();
     tell("onReachable");
   }
 
@@ -155,7 +136,7 @@ export async function openConnection({
     }
     if (frame.type === "changed")
       connection.cache?.refresh(frame.targetType, "dashboard");
-    if (frame.type !== "pong" && !connection.cache) recountSoon();
+    if (frame.type !== "pong") counts.refreshSoon();
     tell("onFrame", frame);
   }
 
@@ -181,18 +162,10 @@ export async function openConnection({
     await absorbConfirmed();
   }
 
-  function sleep() {
-    awake = false;
-    device.clock.clearTimeout(recount);
-    recount = undefined;
-    for (const machine of [reachability, outbox, socket]) machine.stop();
-    connection.cache?.flush();
-  }
-
   function deactivate() {
     connection.cache?.close();
     connection.cache = null;
-    if (awake) recountSoon();
+    counts.refreshSoon();
   }
 
   const connection = {
@@ -209,7 +182,7 @@ export async function openConnection({
     request,
     requestOnce,
     withToken,
-    refreshCounts,
+    refreshCounts: counts.refresh,
     refreshProfile,
     isOnline: reachability.isOnline,
     checkOnline: () => awake && reachability.wake(),
@@ -217,13 +190,14 @@ export async function openConnection({
     subscribe: changes.subscribe,
     status: () => ({
       online: reachability.isOnline(),
-      counts,
+      counts: counts.value(),
       entries: outbox.entries(),
+      unsent: countUnsent(outbox.entries(), drafts.count()),
     }),
     openCache: () => openCache({ store, clock: device.clock, storedForms }),
     activate(cache) {
       connection.cache = cache;
-      counts = null;
+      counts.forget();
       wantsPrefetch = false;
       absorbConfirmed();
       tell("onActivate");
@@ -248,15 +222,18 @@ export async function openConnection({
       if (closed) return;
       closed = true;
       tell("onClose");
-      sleep();
+      awake = false;
+      for (const machine of [reachability, outbox, socket]) machine.stop();
       deactivate();
       session.end();
+      drafts.flush();
       store.seal();
     },
   };
 
   socket.onFrame(receive);
   socket.onDrop(reachability.check);
+  drafts.onCountChange(changes.emit);
   outbox.subscribe(() => {
     changes.emit();
     absorbConfirmed();

@@ -35,7 +35,22 @@ export const withLocation = (state, code, fields) => ({
       ],
 });
 
-// The device's record of its codes, the open one, the link to follow and the tokens left to revoke.
+export const withoutLocation = (state, code) => ({
+  ...state,
+  saved: state.saved.filter((each) => each.code !== code),
+  activeCode: state.activeCode === code ? null : state.activeCode,
+});
+
+// `link` waits to be opened. `openedLink` has been, but the server has not answered since.
+export const withoutLink = (state, slot, code) =>
+  state[slot]?.code === code ? { ...state, [slot]: null } : state;
+
+export const withLinkRestored = (state, code) =>
+  state.openedLink?.code === code
+    ? { ...state, link: state.link ?? state.openedLink, openedLink: null }
+    : state;
+
+// The device's record of its codes, the open one, its links and the tokens left to revoke.
 export async function openSavedLocations(store) {
   const changes = createSignal();
   const inTurn = createTurns();

@@ -1,4 +1,4 @@
-import { Failure } from "../api/failure.js";
+import { Failure, isRefusal } from "../api/failure.js";
 import { refreshTokens } from "../api/sessions.js";
 
 export const sessionKey = (code) => `session.${code}`;
@@ -56,7 +56,10 @@ export function createSession({ code, userId, keyStore, http, onRefused }) {
     const pair = await refreshTokens(http, tokens.refreshToken).catch(
       (error) => {
         if ([401, 403].includes(error.status)) return refuse(error.code);
-        throw error;
+        // Passed on as it is, this would read as a refusal of the request that was waiting.
+        throw isRefusal(error)
+          ? new Failure("server_error", { status: 502 })
+          : error;
       },
     );
     if (ended) throw new Failure("signed_out");

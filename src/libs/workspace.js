@@ -83,14 +83,14 @@ export async function openWorkspace(device) {
 
   const change = (edit) => inTurn(() => locations.change(edit));
 
-  async function open(code) {
+  async function open(code, signal) {
     const saved = locations.find(code);
     if (saved && (saved.hasSession || !saved.isDemo))
       return change((state) => opened(state, code));
-    const location = await findLocation(http, code);
+    const location = await findLocation(http, code, signal);
     const save = (state) => opened(state, location.code, location);
     return location.isDemo
-      ? accounts.startDemo(location.code, () => locations.change(save))
+      ? accounts.startDemo(location.code, signal, () => locations.change(save))
       : change(save);
   }
 
@@ -109,15 +109,17 @@ export async function openWorkspace(device) {
     if (switches) notices.emit({ type: "switched", code: link.code });
   }
 
-  // The session may have expired unnoticed. The link outlives that, to be opened after sign-in.
-  async function forgetLinkOnceSignedIn({ code, id }) {
-    const connection = connections.get(code);
-    await connection?.refreshProfile().catch(() => {});
+  // The session may have expired unnoticed, so an opened link is kept until the server has answered.
+  async function linkOpened(link) {
     await change((state) =>
-      state.link?.id === id && connections.get(code) === connection
-        ? { ...state, link: null }
+      state.link?.id === link.id && connections.has(link.code)
+        ? { ...state, link: null, openedLink: link }
         : state,
     );
+    connections
+      .get(link.code)
+      ?.refreshProfile()
+      .catch(() => {});
   }
 
   function wakeAll() {
@@ -148,7 +150,7 @@ export async function openWorkspace(device) {
     open,
     follow,
     forgetLink: () => change((state) => ({ ...state, link: null })),
-    forgetLinkOnceSignedIn,
+    linkOpened,
     leave: () => change((state) => ({ ...state, activeCode: null })),
     signIn: accounts.signIn,
     signOut: accounts.signOut,

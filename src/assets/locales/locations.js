@@ -19,6 +19,7 @@ export const en = {
   nothingWaiting: "Nothing waiting",
   approvalsCount: "%{count} to approve",
   messagesCount: "%{count} unread",
+  unsentCount: "%{count} unsent or in draft",
   switched: "Switched to %{name}",
   removeNamed: "Remove %{name}",
   remove: {
@@ -93,6 +94,7 @@ export const ja = {
   nothingWaiting: "未対応なし",
   approvalsCount: "承認待ち %{count}件",
   messagesCount: "未読 %{count}件",
+  unsentCount: "未送信・下書き %{count}件",
   switched: "%{name}に切り替えました",
   removeNamed: "%{name}を削除",
   remove: {

@@ -29,7 +29,7 @@ function Waiting({ counts, unsent, hasSession }) {
       {unsent > 0 && (
         <Pill
           icon="time-outline"
-          text={t("common.unsentCount", { count: unsent })}
+          text={t("locations.unsentCount", { count: unsent })}
         />
       )}
       {quiet && (

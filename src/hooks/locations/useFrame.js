@@ -12,8 +12,12 @@ import { useAsk, useToast } from "../useFeedback";
 import { useToday } from "../useNow";
 import { useLocationActions } from "./useLocations";
 
-const hasWaiting = ({ counts }) =>
-  counts?.approvals > 0 || counts?.messages > 0;
+// An expired location gets no alerts and sends nothing, so it too waits for the user.
+const hasWaiting = ({ endedBecause }, { counts, entries } = {}) =>
+  endedBecause === "session_expired" ||
+  counts?.approvals > 0 ||
+  counts?.messages > 0 ||
+  Boolean(entries?.some(isStuck));
 
 export function useFrame() {
   const t = useT();
@@ -26,8 +30,9 @@ export function useFrame() {
   const { code, outbox } = useConnection();
   const { leaveDemo } = useLocationActions();
   const othersWaiting = useSelector(({ workspace }) =>
-    Object.entries(workspace.statuses).some(
-      ([each, status]) => each !== code && hasWaiting(status),
+    workspace.saved.some(
+      (each) =>
+        each.code !== code && hasWaiting(each, workspace.statuses[each.code]),
     ),
   );
   const stuckId = useSelector(

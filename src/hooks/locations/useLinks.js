@@ -64,13 +64,11 @@ export function useLinkTarget(code, ready, openTarget) {
   const link = useSelector(({ workspace: held }) =>
     held.link?.code === code && held.link.targetType ? held.link : null,
   );
-  const open = useEffectEvent(() => openTarget(link));
-  const forget = useEffectEvent(() =>
-    workspace.forgetLinkOnceSignedIn(link).catch(toast.failure),
-  );
+  const open = useEffectEvent(() => {
+    openTarget(link);
+    workspace.linkOpened(link).catch(toast.failure);
+  });
   useEffect(() => {
-    if (!link || !ready) return;
-    open();
-    forget();
+    if (link && ready) open();
   }, [link, ready]);
 }

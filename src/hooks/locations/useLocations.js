@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { useT } from "../../assets/locales";
-import { isUnsent } from "../../libs/outbox";
 import { useWorkspace } from "../useConnection";
 import { useAsk, useToast } from "../useFeedback";
 
@@ -12,7 +11,9 @@ export function useSavedLocations() {
 
   useEffect(
     () =>
-      workspace.connections.forEach((connection) => connection.refreshCounts()),
+      workspace.connections.forEach(
+        ({ cache, refreshCounts }) => cache || refreshCounts(),
+      ),
     [workspace],
   );
 
@@ -35,10 +36,7 @@ export function useSavedLocations() {
       return {
         ...location,
         counts: status?.counts,
-        unsent:
-          status?.entries.filter(isUnsent).length ??
-          heldBack[location.code] ??
-          0,
+        unsent: status?.unsent ?? heldBack[location.code] ?? 0,
       };
     })
     .sort((a, b) => Date.parse(b.lastUsedAt) - Date.parse(a.lastUsedAt));

@@ -50,7 +50,10 @@ export function useSignIn(location) {
     field: (name) => ({
       defaultValue: typed[name],
       error: fields?.[name],
-      onChangeText: (text) => setTyped((all) => ({ ...all, [name]: text })),
+      onChangeText(text) {
+        setTyped((all) => ({ ...all, [name]: text }));
+        if (fields?.[name]) setState({ fields: { ...fields, [name]: null } });
+      },
     }),
   };
 }
