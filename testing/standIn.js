@@ -45,8 +45,14 @@ export async function standInFor(test, options) {
   return standIn;
 }
 
+let scratch;
+
 export function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), "business-cloud-"));
-  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  if (!scratch) {
+    scratch = mkdtempSync(join(tmpdir(), "business-cloud-"));
+    process.once("exit", () =>
+      rmSync(scratch, { recursive: true, force: true }),
+    );
+  }
+  return mkdtempSync(join(scratch, "test-"));
 }
