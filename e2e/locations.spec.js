@@ -7,6 +7,9 @@ async function taskAt(standIn, code, title) {
   });
 }
 
+const storedOn = ({ page }) =>
+  page.evaluate(() => JSON.stringify(localStorage));
+
 test("acceptance 9: switching shows one location's data and needs no new sign-in", async ({
   phone,
   standIn,
@@ -119,13 +122,52 @@ test("signing out with unsent work says how much, and works offline", async ({
   await expect(phone.text("未送信になる用件")).toBeVisible();
   await phone.goOffline();
   await phone.press(/^Mark as done/);
+  await phone.press("New task");
+  await phone.field("Title").fill("未送信になる用件の続き");
+  await expect.poll(() => storedOn(phone)).toContain("用件の続き");
+  await phone.restart();
+  await phone.press("Switch location");
+  await expect(phone.text("2 unsent or in draft")).toBeVisible();
+  await expect(phone.text("Counts unavailable")).toHaveCount(0);
+  await phone.press("Back");
   await phone.openFromMore("Sign out");
-  await expect(phone.text(/^1 message, change or draft/)).toBeVisible();
+  await expect(phone.text(/^2 messages, changes or drafts/)).toBeVisible();
   await phone.press("Sign out");
   await expect(phone.button("Sign in")).toBeVisible();
-  expect(
-    await phone.page.evaluate(() => JSON.stringify(localStorage)),
-  ).not.toContain("未送信になる用件");
+  expect(await storedOn(phone)).not.toContain("未送信になる用件");
+});
+
+test("an expiry at another location is announced, and marked beside the name", async ({
+  phone,
+  standIn,
+}) => {
+  await phone.signIn("sakura", "both");
+  await phone.addLocation("yamato", "both");
+  const dot = phone.page.getByTestId("others-waiting").first();
+  await expect(dot).toBeHidden();
+  await standIn.control("expire", {
+    tokens: "refresh",
+    locationCode: "sakura",
+  });
+  await expect(
+    phone.text(new RegExp(`^${SAKURA}: Your session has expired`)),
+  ).toBeVisible();
+  await expect(dot).toBeVisible();
+});
+
+test("going back from a slow code check gives it up", async ({
+  phone,
+  standIn,
+}) => {
+  await phone.signIn("sakura", "both");
+  await phone.press("Switch location");
+  await phone.press("Add location");
+  await standIn.control("faults", { path: "/locations/", delayReply: 5000 });
+  const checking = phone.page.waitForRequest("**/locations/yamato");
+  await phone.enterCode("yamato");
+  await phone.press("Back");
+  expect(await (await checking).response()).toBeNull();
+  await expect(phone.role("heading", "Locations")).toBeVisible();
 });
 
 test("a second tab waits until the first is closed", async ({ phone }) => {
