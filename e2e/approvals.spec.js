@@ -19,6 +19,19 @@ async function startExpenses(phone) {
   await phone.press(/^経費精算.*→/);
 }
 
+async function attachReceipt(phone) {
+  await phone.press("Attach: 領収書");
+  const chooser = phone.page.waitForEvent("filechooser");
+  await phone.press("Choose file");
+  await (
+    await chooser
+  ).setFiles({
+    name: "領収書.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from("%PDF"),
+  });
+}
+
 async function waitingFor(phone, standIn) {
   const staff = await standIn.signIn("sakura", "staff");
   const application = await applyAs(staff);
@@ -127,16 +140,7 @@ test("a form shows errors on submit only, survives a restart, and takes 0 and an
   await phone.tab("My applications").click();
   await phone.press(/^経費精算.*Not saved yet/);
   await expect(phone.field("金額")).toHaveValue("1万");
-  await phone.press("Attach: 領収書");
-  const chooser = phone.page.waitForEvent("filechooser");
-  await phone.press("Choose file");
-  await (
-    await chooser
-  ).setFiles({
-    name: "領収書.pdf",
-    mimeType: "application/pdf",
-    buffer: Buffer.from("%PDF"),
-  });
+  await attachReceipt(phone);
   await expect(phone.button(/^(PDF )?領収書\.pdf/)).toBeVisible();
   await phone.press("Save draft");
 
@@ -193,6 +197,72 @@ test("after a decision the next one opens, even when the reply is lost", async (
   await expect(phone.button(EXPENSE_CARD)).toBeVisible();
 });
 
+test("on a small phone, a double tap on Approve does not reach the Confirm that comes up under it", async ({
+  newPhone,
+  standIn,
+}) => {
+  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
+  const { read } = await waitingFor(phone, standIn);
+  const approve = await phone.button("Approve").boundingBox();
+  await phone.press("Approve");
+  const confirm = await phone.button("Confirm").boundingBox();
+  await phone.press("Cancel");
+  const y = (approve.y + confirm.y + confirm.height) / 2;
+  expect(y).toBeGreaterThan(approve.y);
+
+  await phone.page.clock.setFixedTime(Date.now());
+  await phone.page.mouse.dblclick(confirm.x + confirm.width / 2, y, {
+    delay: 50,
+  });
+  await phone.page.clock.setFixedTime(Date.now() + 1000);
+  await phone.field("Comment").fill("確認しました");
+  await phone.press("Confirm");
+  await expect
+    .poll(read)
+    .toMatchObject({ actions: [{ comment: "確認しました" }] });
+});
+
+test("a queue says how many are left, and what is skipped comes round last", async ({
+  phone,
+  standIn,
+}) => {
+  const { staff } = await waitingFor(phone, standIn);
+  for (const amount of [200, 300]) await applyAs(staff, { ...TAXI, amount });
+  await expect(phone.text("2 more waiting")).toBeVisible();
+  await phone.press("Skip");
+  for (const amount of ["200円", "300円", "12,800円"]) {
+    await phone.press("Approve");
+    await expect(phone.page.getByRole("dialog")).toContainText(`金額${amount}`);
+    await phone.press("Confirm");
+    await expect(phone.page.getByRole("dialog")).toHaveCount(0);
+  }
+  await expect(phone.button(/^(Approve|Skip)$/)).toHaveCount(0);
+});
+
+test("a form that holds only a file is listed as unsaved, and its refused file is not passed on", async ({
+  phone,
+  standIn,
+}) => {
+  await startExpenses(await approvalsOf(phone, "staff"));
+  await standIn.control("faults", {
+    method: "POST",
+    path: "/files",
+    status: 422,
+  });
+  await attachReceipt(phone);
+  await expect
+    .poll(() => standIn.requests("/files"))
+    .toContainEqual(expect.objectContaining({ method: "POST" }));
+  await phone.press("Back");
+  await phone.press(/^経費精算.*Not saved yet/);
+  await expect(phone.text(/領収書\.pdf/)).toBeVisible();
+  await phone.press("Save draft");
+  await expect(phone.button(/^経費精算.*Draft/)).toBeVisible();
+  await startExpenses(phone);
+  await expect(phone.field("金額")).toBeVisible();
+  await expect(phone.text(/領収書\.pdf/)).toHaveCount(0);
+});
+
 test.describe("when one person holds two steps", () => {
   test.use({
     standInOptions: { seed: withOneApproverTwice(readSampleSeed()) },
@@ -200,7 +270,7 @@ test.describe("when one person holds two steps", () => {
 
   test("a double tap approves one of them", async ({ phone, standIn }) => {
     const { read } = await waitingFor(phone, standIn);
-    await phone.press("Approve");
+    await phone.button("Approve").dblclick();
     await phone.button("Confirm").dblclick();
     await expect(
       phone.text("Approved. The next step is also yours."),

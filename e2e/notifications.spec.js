@@ -135,3 +135,29 @@ test("the room on screen raises no alert, and another room does", async ({
   say(second, "別の部屋");
   await expect(banner(phone)).toBeVisible();
 });
+
+// The browser's banners need no permission, so the test changes the device's answer in the served script.
+test("with permission denied, Settings explains the effect and the list still fills", async ({
+  phone,
+  standIn,
+}) => {
+  await phone.page.route("**/*.js", async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: "text/javascript; charset=utf-8",
+      body: script.replace("isAllowed:async()=>!0", "isAllowed:async()=>!1"),
+    });
+  });
+  await phone.restart();
+  await phone.signIn("sakura", "approver");
+  await phone.openFromMore("Settings");
+  await expect(phone.text(/^Notifications are turned off/)).toBeVisible();
+  await expect(phone.button("Open system settings")).toBeVisible();
+  await expect(phone.button("Send a test notification")).toHaveCount(0);
+
+  await submitExpense(standIn, "sakura", PURPOSE);
+  await phone.press("Back");
+  await phone.tab("Home").click();
+  await openList(phone);
+  await expect(unreadRows(phone)).toContainText("経費精算 · 試野 健");
+});

@@ -41,7 +41,11 @@ const unread = (db) =>
 test("each step notifies the next person, settles the last, and is logged", async (t) => {
   const { db, staff, approver, admin } = await sakura(t);
   const only = ({ user }, reason) => [
-    { userId: user.id, reason, title: "経費精算" },
+    {
+      userId: user.id,
+      reason,
+      title: reason === "requested" ? "経費精算 · 試野 健" : "経費精算",
+    },
   ];
   const waiting = () =>
     [approver, admin].map(({ user }) => countWaitingOn(db, user.id));

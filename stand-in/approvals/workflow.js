@@ -70,12 +70,16 @@ function advance(context, before, event, changes) {
   const asked = currentApprover(before);
   if (asked) markTargetRead({ ...context, user: { id: asked } }, before.id);
   const next = currentApprover(application);
+  // An approver's list would otherwise be thirty rows of one title.
+  const applicant = context.db.find("users", application.applicantId);
   if (event !== "withdraw")
     notify(context, {
       userIds: [next ?? application.applicantId],
       kind: "approval",
       reason: next ? "requested" : application.status,
-      title: application.typeName,
+      title: next
+        ? `${application.typeName} · ${applicant.displayName}`
+        : application.typeName,
       targetType: "application",
       targetId: application.id,
     });

@@ -17,6 +17,8 @@ export const en = {
   },
   step: "Step %{step} of %{steps}",
   waitingOn: "With %{name}",
+  othersWaiting: "%{count} more waiting",
+  skip: "Skip",
   daysAgo: "%{count} days ago",
   fileCount: { one: "1 file", other: "%{count} files" },
   blank: "Not entered",
@@ -103,6 +105,7 @@ export const en = {
     unanswered:
       "No answer came. What you typed is kept, and trying again will not send it twice.",
     form_changed: "The form has been changed. Please check it and try again.",
+    unknown_type: "This type of application is no longer offered.",
     reason_required: "Enter a comment to reject.",
     no_approvers:
       "This type has no approvers, so it cannot be submitted. Please contact an administrator.",
@@ -140,6 +143,8 @@ export const ja = {
   },
   step: "%{step}/%{steps}段階目",
   waitingOn: "%{name}さんが確認中",
+  othersWaiting: "ほかに承認待ち %{count}件",
+  skip: "スキップ",
   daysAgo: "%{count}日前",
   fileCount: { one: "添付1件", other: "添付%{count}件" },
   blank: "未入力",
@@ -226,6 +231,7 @@ export const ja = {
       "応答がありませんでした。入力内容は残っています。もう一度送信しても二重にはなりません。",
     form_changed:
       "申請フォームが変更されました。内容を確認して、もう一度お試しください。",
+    unknown_type: "この種類の申請は現在受け付けていません。",
     reason_required: "却下理由を入力してください。",
     no_approvers:
       "承認者が設定されていないため申請できません。管理者にお問い合わせください。",

@@ -5,6 +5,7 @@ import { Dialog } from "../Dialog";
 import { Notice } from "../Notice";
 import { TextField } from "../TextField";
 import { Facts } from "./Facts";
+import { keyValues } from "./wording";
 
 export function DecisionDialog({
   decision,
@@ -19,6 +20,10 @@ export function DecisionDialog({
   const styles = useStyles();
   const t = useT();
   const rejecting = decision === "reject";
+  // Claims in a row often share their applicant and type, and differ in this.
+  const values = keyValues(t, application);
+  const telling =
+    values.find(({ field }) => field.type === "number") ?? values[0];
   return (
     <Dialog
       {...dialog}
@@ -31,8 +36,13 @@ export function DecisionDialog({
         facts={[
           { label: t("approvals.applicant"), text: applicant.displayName },
           { label: t("approvals.type"), text: application.typeName },
+          telling && {
+            label: telling.field.label,
+            text: telling.text,
+            lines: 1,
+          },
           { label: t("approvals.location"), text: location.name },
-        ]}
+        ].filter(Boolean)}
       />
       <TextField
         multiline

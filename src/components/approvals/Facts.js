@@ -3,12 +3,12 @@ import { space, themed } from "../../assets/theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 
-// Labels beside their values. Each fact is {label, text, icon?}.
-export function Facts({ facts, lines, style }) {
+// Labels beside their values. Each fact is {label, text, icon?, lines?}.
+export function Facts({ facts, lines: eachLines, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.facts, style]}>
-      {facts.map(({ icon, label, text }, index) => (
+      {facts.map(({ icon, label, text, lines = eachLines }, index) => (
         <View key={index} style={styles.fact}>
           <View style={styles.name}>
             {icon && <Icon name={icon} size={15} color="accent" />}

@@ -1,17 +1,20 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, space, themed } from "../../assets/theme";
 import { Button, IconButton } from "../Button";
 import { Text } from "../Text";
 import { KindTile } from "./KindTile";
 
+const ROOM_FOR_TILE = 360;
+
 export function AlertBanner({ banner, onOpen, onDismiss }) {
   const styles = useStyles();
   const t = useT();
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.ground}>
       <View role="alert" style={styles.banner}>
-        <KindTile kind={banner.alert.kind} />
+        {width >= ROOM_FOR_TILE && <KindTile kind={banner.alert.kind} />}
         <View style={styles.words}>
           <Text type="meta" color="secondary" numberOfLines={2}>
             {banner.title}
@@ -38,10 +41,11 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     paddingVertical: space.small,
     paddingLeft: space.medium,
+    columnGap: space.tiny,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.filled,
   },
-  words: { flex: 1, paddingLeft: space.medium },
+  words: { flex: 1, paddingLeft: space.tiny },
 }));

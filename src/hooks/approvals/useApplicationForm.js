@@ -76,7 +76,7 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
   }
 
   return {
-    name: form.name,
+    name: form.name(),
     values,
     errors: problem.errors ?? {},
     failure: problem.failure,

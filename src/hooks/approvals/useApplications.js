@@ -1,12 +1,13 @@
 import { useCallback, useMemo, useSyncExternalStore } from "react";
 import { isGone } from "../../libs/cache";
 import { listedCopy, newerOf } from "../../libs/approvals/copies";
-import { FORM_DRAFTS } from "../../libs/approvals/form";
+import { FORM_DRAFTS, formDraftName } from "../../libs/approvals/form";
 import {
   applicationListQuery,
   applicationQuery,
   applicationTypesQuery,
 } from "../../libs/approvals/queries";
+import { useWaitingTrays } from "../files/useWaitingTrays";
 import { useCache, useConnection } from "../useConnection";
 import { usePagedList, useRecord } from "../useServerData";
 
@@ -28,7 +29,7 @@ export function useApplication(id) {
     : { ...record, data: newerOf(record.data, listed) };
 }
 
-// Forms with words that the server does not have yet, each as {id, typeId}; a new one has no id.
+// Forms with words or files that the server does not have yet, each as {id, typeId}; a new one has no id.
 export function useUnsavedForms() {
   const { drafts } = useConnection();
   const read = useCallback(
@@ -39,5 +40,15 @@ export function useUnsavedForms() {
     [drafts],
   );
   const forms = useSyncExternalStore(drafts.subscribe, read);
-  return useMemo(() => JSON.parse(forms), [forms]);
+  const trays = useWaitingTrays(formDraftName({ typeId: "" }));
+  return useMemo(() => {
+    const withFiles = trays.map((tray) => ({ typeId: tray.split(":")[0] }));
+    const byName = new Map(
+      [...JSON.parse(forms), ...withFiles].map((form) => [
+        formDraftName(form),
+        form,
+      ]),
+    );
+    return [...byName.values()];
+  }, [forms, trays]);
 }

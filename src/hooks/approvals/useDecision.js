@@ -1,13 +1,29 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { noAnswer } from "../../api/failure";
 import { decide } from "../../libs/approvals/actions";
-import { nextToApprove } from "../../libs/approvals/copies";
 import { isRecorded, may, newDecision } from "../../rules/applications";
 import { validate } from "../../rules/fields";
-import { useCache, useConnection, useMe } from "../useConnection";
+import { useConnection, useMe } from "../useConnection";
 import { useDraftKeeper } from "../useDraft";
 import { useToast } from "../useFeedback";
 import { useApplicationWrite } from "./useApplicationWrite";
+
+const DOUBLE_TAP = { time: 400, distance: 24 };
+
+const touchOf = (event) => ({
+  at: Date.now(),
+  x: event?.nativeEvent?.pageX,
+  y: event?.nativeEvent?.pageY,
+});
+
+// On a small screen, or with large text, the dialog's buttons come up under the finger that opened it.
+function isDoubleTap(first, event) {
+  const { at, x, y } = touchOf(event);
+  return (
+    at - first.at < DOUBLE_TAP.time &&
+    Math.hypot(x - first.x, y - first.y) < DOUBLE_TAP.distance
+  );
+}
 
 // A comment stays on the device until the application shows it as sent, or its author discards it.
 function useComment(application) {
@@ -35,7 +51,6 @@ export function useDecision(application, onDecided) {
   const me = useMe();
   const toast = useToast();
   const connection = useConnection();
-  const { client } = useCache();
   const comment = useComment(application);
   const [asked, setAsked] = useState(null);
   const [problem, setProblem] = useState({});
@@ -48,7 +63,7 @@ export function useDecision(application, onDecided) {
   const isOpenStep =
     Boolean(asked) && may("decide", me, application, asked.step);
 
-  function ask(decision) {
+  function ask(decision, event) {
     if (!connection.isOnline()) {
       connection.checkOnline();
       toast.failure(noAnswer());
@@ -57,10 +72,15 @@ export function useDecision(application, onDecided) {
     sent.current = [];
     setProblem({});
     setOvertaken(false);
-    setAsked({ decision, step: application.currentStep });
+    setAsked({
+      decision,
+      step: application.currentStep,
+      touch: touchOf(event),
+    });
   }
 
-  async function confirm() {
+  async function confirm(event) {
+    if (isDoubleTap(asked.touch, event)) return;
     const { value, fields } = validate(newDecision, {
       ...asked,
       comment: comment.latest(),
@@ -68,7 +88,9 @@ export function useDecision(application, onDecided) {
     setProblem({ comment: fields?.comment });
     if (fields) return;
     sent.current.push(value);
-    const { failure } = await write.run(value);
+    const { failure, succeeded } = await write.run(value);
+    // The screen may have been left by now, and the comment would count as unsent for good.
+    if (succeeded) comment.discard();
     if (failure) setProblem({ failure });
   }
 
@@ -76,12 +98,7 @@ export function useDecision(application, onDecided) {
     setAsked(null);
     if (isOpenStep) return;
     if (sent.current.some((each) => isRecorded(me, application, each)))
-      onDecided(
-        asked.decision,
-        may("decide", me, application)
-          ? application
-          : nextToApprove(client, application),
-      );
+      onDecided(asked.decision, may("decide", me, application));
     else setOvertaken(true);
   }
 
@@ -100,7 +117,10 @@ export function useDecision(application, onDecided) {
         if (problem.comment) setProblem({});
       },
       onConfirm: confirm,
-      onClose: () => write.busy || setAsked({ ...asked, closed: true }),
+      onClose(event) {
+        if (!write.busy && !isDoubleTap(asked.touch, event))
+          setAsked({ ...asked, closed: true });
+      },
       onGone: settle,
     },
   };

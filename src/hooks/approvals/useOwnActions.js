@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useT } from "../../assets/locales";
 import { deleteDraft, reapply, withdraw } from "../../libs/approvals/actions";
 import { forgetApplication } from "../../libs/approvals/copies";
-import { formDraftName } from "../../libs/approvals/form";
+import { discardForm } from "../../libs/approvals/form";
 import { useConnection } from "../useConnection";
 import { useAsk, useToast } from "../useFeedback";
 import { useApplicationWrite } from "./useApplicationWrite";
@@ -42,14 +42,14 @@ export function useWithdrawal({ id }) {
 
 export function useDraftDeletion(id) {
   const t = useT();
-  const { drafts } = useConnection();
+  const connection = useConnection();
   return useConfirmed(
     "deleteDraft",
     { icon: "trash-outline", action: t("common.delete") },
     {
       async send(request) {
         await deleteDraft(request, id);
-        await drafts.remove(formDraftName({ id }));
+        await discardForm(connection, { id });
       },
       store: (client) => forgetApplication(client, id),
     },

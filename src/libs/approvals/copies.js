@@ -27,8 +27,12 @@ const queueIn = (client) => [
 
 // The one after it in the queue, so that those passed over on purpose come last.
 export function nextToApprove(client, { id, submittedAt }) {
-  const others = queueIn(client).filter((each) => each.id !== id);
-  return others.find((each) => each.submittedAt >= submittedAt) ?? others[0];
+  const queue = queueIn(client);
+  const place = queue.findIndex((each) => each.id === id);
+  const later = queue.filter((each, index) =>
+    place < 0 ? each.submittedAt >= submittedAt : index > place,
+  );
+  return [...later, ...queue].find((each) => each.id !== id);
 }
 
 function editLists(client, edit) {

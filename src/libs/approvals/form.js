@@ -12,6 +12,11 @@ export const FORM_DRAFTS = "application-form:";
 export const formDraftName = ({ id, typeId }) =>
   FORM_DRAFTS + (id ?? `new:${typeId}`);
 
+export function discardForm({ drafts, parts }, form) {
+  parts.files.uploads.cancelAll(formDraftName(form));
+  return drafts.remove(formDraftName(form));
+}
+
 const comparable = (value) => JSON.stringify(isBlank(value) ? null : value);
 
 const sameValues = (one, other) =>
@@ -22,6 +27,7 @@ const sameValues = (one, other) =>
 // What is typed stays on the device until the server holds it. `id` and `values` are those of a saved draft.
 export function openForm(connection, { id: firstId, typeId, values = {} }) {
   const { drafts, device } = connection;
+  const { uploads } = connection.parts.files;
   let id = firstId;
   const name = () => formDraftName({ id, typeId });
   let saved = values;
@@ -81,6 +87,8 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
   }
 
   async function send(sent, submitting) {
+    // Only refused files can be left in the trays, and they would turn up in the type's next form.
+    uploads.cancelAll(name());
     const asSent = typed();
     const isNew = !id && !kept()?.attempt;
     let application;
@@ -94,12 +102,12 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
   }
 
   return {
-    name: name(),
+    name,
     restored: Boolean(kept()),
     values: typed,
     isUnsaved: () => Boolean(kept()),
     set: (changes) => keep({ ...typed(), ...changes }, kept()?.attempt),
-    discard: () => drafts.remove(name()),
+    discard: () => discardForm(connection, { id, typeId }),
     send,
   };
 }

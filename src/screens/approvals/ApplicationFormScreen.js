@@ -39,8 +39,6 @@ function Form({ type, draft, onEdit, navigation }) {
   const scroller = useRef(null);
   const tops = useRef({});
   const trays = useRef({});
-  const cancelUploads = () =>
-    Object.values(trays.current).forEach((tray) => tray?.cancelAll());
   const showMine = () =>
     navigation.popTo("Tabs", { screen: "Approvals", params: { show: "mine" } });
   const form = useApplicationForm({
@@ -80,9 +78,7 @@ function Form({ type, draft, onEdit, navigation }) {
       message: t("common.leave.message"),
       action: t("common.discard"),
     };
-    if (!(await ask({ danger: true, ...question }))) return;
-    cancelUploads();
-    form.startOver();
+    if (await ask({ danger: true, ...question })) form.startOver();
   }
 
   function renderField(field) {
@@ -116,17 +112,7 @@ function Form({ type, draft, onEdit, navigation }) {
   return (
     <Screen
       title={type.name}
-      actions={
-        draft.id && (
-          <DeleteDraft
-            id={draft.id}
-            onDeleted={() => {
-              cancelUploads();
-              showMine();
-            }}
-          />
-        )
-      }
+      actions={draft.id && <DeleteDraft id={draft.id} onDeleted={showMine} />}
       footer={
         <>
           <Notice text={wording(t, form.failure)} />

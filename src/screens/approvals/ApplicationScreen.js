@@ -3,6 +3,7 @@ import { ApplicationHeading } from "../../components/approvals/ApplicationCard";
 import { Age } from "../../components/approvals/ApplicationRow";
 import { ButtonPair } from "../../components/approvals/ButtonPair";
 import { DecisionDialog } from "../../components/approvals/DecisionDialog";
+import { QueueBar } from "../../components/approvals/QueueBar";
 import { Timeline } from "../../components/approvals/Timeline";
 import { Values } from "../../components/approvals/Values";
 import { Button } from "../../components/Button";
@@ -18,6 +19,7 @@ import {
   useReapplication,
   useWithdrawal,
 } from "../../hooks/approvals/useOwnActions";
+import { useQueue } from "../../hooks/approvals/useQueue";
 import { useLocation, useMe } from "../../hooks/useConnection";
 import { useToast } from "../../hooks/useFeedback";
 import { useToday } from "../../hooks/useNow";
@@ -56,9 +58,16 @@ function useButtons(application, decision, navigation) {
     [
       "decide",
       "approvals.reject",
-      { kind: "dangerOutline", onPress: () => decision.ask("reject") },
+      {
+        kind: "dangerOutline",
+        onPress: (event) => decision.ask("reject", event),
+      },
     ],
-    ["decide", "approvals.approve", { onPress: () => decision.ask("approve") }],
+    [
+      "decide",
+      "approvals.approve",
+      { onPress: (event) => decision.ask("approve", event) },
+    ],
   ]
     .filter(([action]) => may(action, me, application))
     .map(([, title, props]) => (
@@ -115,12 +124,15 @@ function Detail({ record, navigation }) {
   const people = usePeople();
   const location = useLocation();
   const applicant = people.find(application.applicantId);
-  const decision = useDecision(application, (made, next) => {
+  const queue = useQueue(application);
+  function openNext() {
+    const next = queue.next();
+    if (next) navigation.setParams({ id: next.id });
+  }
+  const decision = useDecision(application, (made, isMineAgain) => {
     const words = { type: application.typeName, name: applicant.displayName };
-    toast(
-      t(`approvals.done.${next === application ? "yoursAgain" : made}`, words),
-    );
-    if (next && next !== application) navigation.setParams({ id: next.id });
+    toast(t(`approvals.done.${isMineAgain ? "yoursAgain" : made}`, words));
+    if (!isMineAgain) openNext();
   });
   const buttons = useButtons(application, decision, navigation);
 
@@ -130,6 +142,9 @@ function Detail({ record, navigation }) {
       footer={buttons.length > 0 && <ButtonPair>{buttons}</ButtonPair>}
     >
       <ScrollBody onRefresh={record.refresh}>
+        {queue.others > 0 && (
+          <QueueBar others={queue.others} onSkip={openNext} />
+        )}
         <StaleNotice error={record.error} onRetry={record.refresh} />
         <Notices {...{ application, decision, people }} />
         <Card padded>

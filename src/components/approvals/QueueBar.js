@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { useT } from "../../assets/locales";
+import { space } from "../../assets/theme";
+import { Button } from "../Button";
+import { Text } from "../Text";
+
+export function QueueBar({ others, onSkip }) {
+  const t = useT();
+  return (
+    <View style={styles.bar}>
+      <Text type="label" color="secondary" style={styles.count}>
+        {t("approvals.othersWaiting", { count: others })}
+      </Text>
+      <Button
+        kind="link"
+        icon="play-skip-forward-outline"
+        title={t("approvals.skip")}
+        onPress={onSkip}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: -space.medium,
+    marginBottom: -space.gutter,
+    paddingLeft: space.tiny,
+  },
+  count: { flex: 1 },
+});
