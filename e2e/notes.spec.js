@@ -1,5 +1,7 @@
 import { expect, test } from "./fixtures.js";
 
+const LONG = `${"あ".repeat(3000)}足場`;
+
 async function openNotes(phone, standIn, ...notes) {
   const web = await standIn.signIn("sakura", "staff");
   const made = [];
@@ -42,9 +44,16 @@ test("notes are read, searched and edited offline, and sync with no editor open"
     standIn,
     { title: "シフト表", body: "早番" },
     { title: "備品", body: "手袋" },
+    { title: "日誌", body: LONG },
   );
   await phone.button(/^備品/).waitFor();
+  await phone.page.waitForFunction(() =>
+    Object.values(localStorage).some((text) => text.includes("足場")),
+  );
   await phone.goOffline();
+  await phone.field("Search").fill("足場");
+  await expect(phone.button(/^備品/)).toBeHidden();
+  await expect(phone.button(/^日誌/)).toBeVisible();
   await phone.field("Search").fill("ｼﾌﾄ");
   await expect(phone.button(/^備品/)).toBeHidden();
   await phone.press(/^シフト表/);
@@ -54,7 +63,7 @@ test("notes are read, searched and edited offline, and sync with no editor open"
   await phone.openFromMore("Notes");
   await expect(phone.button(/早番と遅番.*Not synced yet/)).toBeVisible();
   await phone.goOnline();
-  await expect.poll(bodies).toEqual(["手袋", "早番と遅番"]);
+  await expect.poll(bodies).toEqual([LONG, "手袋", "早番と遅番"]);
   await expect(phone.text("Not synced yet")).toBeHidden();
 });
 

@@ -3,6 +3,8 @@ export const en = {
   one: "Note",
   new: "New note",
   search: "Search notes",
+  partlySearched:
+    "Some notes are not on this device in full, so matches may be missing.",
   untitled: "Untitled",
   empty: {
     title: "No notes yet",
@@ -53,6 +55,8 @@ export const ja = {
   one: "メモ",
   new: "新規メモ",
   search: "メモを検索",
+  partlySearched:
+    "この端末に全文がないメモがあるため、見つからない場合があります。",
   untitled: "無題",
   empty: {
     title: "メモはまだありません",

@@ -3,15 +3,19 @@ import { BRIEF_LENGTH } from "../../rules/notes.js";
 import { pagedQuery } from "../cache.js";
 
 const PAGES_PREFETCHED = 2;
-const LONG_NOTES_PREFETCHED = 10;
+const LONG_NOTES_PREFETCHED = 40;
+// In Japanese a fifth of the cache, which every other module shares.
+const CHARACTERS_PREFETCHED = 200_000;
 
 export const noteListQuery = ({ request }, q = "") =>
   pagedQuery(["note", "list", q ? { q } : {}], (cursor) =>
     listNotes(request, { q: q || undefined, cursor }),
   );
 
+const noteKey = (id) => ["note", "one", id];
+
 export const noteQuery = ({ request }, id) => ({
-  queryKey: ["note", "one", id],
+  queryKey: noteKey(id),
   queryFn: () => readNote(request, id),
 });
 
@@ -31,17 +35,27 @@ export const listedNote = (client, id) =>
     .filter((note) => note.id === id && !note.partial)
     .reduce(newerOf, undefined);
 
+// The listed notes, each with its whole text where the device has it.
+export const withWholeBodies = (client, rows) =>
+  rows.map((row) => {
+    const whole = row.partial && client.getQueryData(noteKey(row.id));
+    return whole?.updatedAt >= row.updatedAt ? whole : row;
+  });
+
 export async function prefetchNotes(connection, client) {
   const list = await client.fetchInfiniteQuery({
     ...noteListQuery(connection),
     pages: PAGES_PREFETCHED,
   });
   const long = rowsOf(list).filter(({ partial }) => partial);
+  let characters = 0;
   for (const { id, updatedAt } of long.slice(0, LONG_NOTES_PREFETCHED)) {
     const query = noteQuery(connection, id);
-    if (connection.cache?.client !== client) return;
+    if (connection.cache?.client !== client || !connection.isOnline()) return;
     if (client.getQueryData(query.queryKey)?.updatedAt !== updatedAt)
       await client.prefetchQuery({ ...query, staleTime: 0 });
+    characters += client.getQueryData(query.queryKey)?.body.length ?? 0;
+    if (characters >= CHARACTERS_PREFETCHED) return;
   }
 }
 

@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import { useT } from "../../assets/locales";
 import { NoteCard } from "../../components/notes/NoteCard";
+import { Notice } from "../../components/Notice";
 import { ListControls, PagedList } from "../../components/PagedList";
 import { Screen } from "../../components/Screen";
 import { SearchField } from "../../components/TextField";
@@ -23,6 +24,9 @@ export function NotesScreen({ navigation }) {
     >
       <ListControls>
         <SearchField placeholder={t("notes.search")} onSearch={setQ} />
+        {list.isPartial && (
+          <Notice tone="neutral" text={t("notes.partlySearched")} />
+        )}
       </ListControls>
       <PagedList
         cards
