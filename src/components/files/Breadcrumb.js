@@ -1,7 +1,7 @@
 import { Fragment, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useT } from "../../assets/locales";
-import { size, space } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, size, space } from "../../assets/theme";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
@@ -39,6 +39,7 @@ export function Breadcrumb({ path, onOpen }) {
                 bold={isCurrent}
                 color={isCurrent ? "text" : "accentText"}
                 numberOfLines={1}
+                maxFontSizeMultiplier={LARGEST_BAR_TEXT}
               >
                 {name}
               </Text>

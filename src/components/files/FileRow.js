@@ -1,11 +1,11 @@
 import { useT } from "../../assets/locales";
-import { shortenName } from "../../helpers/fileNames";
 import { IconButton } from "../Button";
 import { Row } from "../Row";
 import { Text } from "../Text";
 import { FileTile } from "./FileTile";
 import { percentOf, ProgressBar } from "./ProgressBar";
 
+// A name shows whole, since versions differ at its end.
 // While `download` is under way, its progress and Cancel take the place of `detail` and `after`.
 export function FileRow({
   file: { name },
@@ -17,7 +17,6 @@ export function FileRow({
 }) {
   const t = useT();
   const { progress, cancel } = download;
-  const title = shortenName(name, 30);
   const isLoading = progress !== undefined;
   const subtitle = isLoading
     ? t("files.transfers.downloading", { percent: percentOf(progress) })
@@ -25,11 +24,9 @@ export function FileRow({
   return (
     <Row
       {...props}
-      title={title}
+      lines={0}
+      title={name}
       subtitle={subtitle}
-      label={
-        title === name ? undefined : [name, subtitle, place].join(" ").trim()
-      }
       leading={<FileTile name={name} />}
       after={
         isLoading ? (

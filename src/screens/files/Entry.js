@@ -36,9 +36,9 @@ export const FolderEntry = memo(function FolderEntry({
         chevron={!offer}
         title={folder.name}
         subtitle={place}
-        label={[folder.name, t("files.folder"), place]
-          .filter(Boolean)
-          .join(t("common.separator"))}
+        label={[`${folder.name} ${place ?? ""}`.trim(), t("files.folder")].join(
+          t("common.separator"),
+        )}
         leading={<Tile size={size.target} tone="warning" icon="folder" />}
         after={offer && <ActionsButton name={folder.name} onPress={offer} />}
         onPress={() => onOpen(folder.id)}
