@@ -137,6 +137,65 @@ test("an upload is cancelled or retried, and finishes while the user is elsewher
   expect(storedBytesAt(standIn, "sakura")).toHaveLength(1);
 });
 
+test("a photo attached as a file loses its location, and outlives a kill until sign-out", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  const other = await standIn.signIn("sakura", "approver");
+  const room = await staff.post("/rooms", {
+    name: "現場",
+    memberIds: [other.user.id],
+  });
+  const jpeg = await phone.page.screenshot({ type: "jpeg" });
+  const tag = Buffer.from("\xff\xe1\x00\x0bExif\0\0GPS", "latin1");
+  const tagged = Buffer.concat([jpeg.subarray(0, 2), tag, jpeg.subarray(2)]);
+  async function attach(...files) {
+    await phone.press("Attach");
+    const chooser = phone.page.waitForEvent("filechooser");
+    await phone.press("Choose file");
+    await (await chooser).setFiles(files);
+    await expect(
+      phone.text(`Not uploaded yet (${files.length})`),
+    ).toBeVisible();
+    await expect(phone.text("Preparing…")).toHaveCount(0);
+  }
+  await phone.signIn("sakura", "staff");
+  await phone.tab("Chat").click();
+  await phone.press(/^現場/);
+  await attach(small("基礎.jpg", tagged), small("図面.pdf", tagged));
+
+  await phone.restart();
+  await phone.tab("Chat").click();
+  await phone.press(/^現場/);
+  await phone.press("Send");
+  const sent = async () =>
+    (await other.get(`/rooms/${room.id}/messages`)).items;
+  await expect.poll(sent).toHaveLength(2);
+  const [photo, drawing] = await Promise.all(
+    (await sent()).map(({ attachmentFileId }) =>
+      other.get(`/files/${attachmentFileId}`),
+    ),
+  );
+  expect([photo.includes("JFIF"), photo.includes("GPS")]).toEqual([
+    true,
+    false,
+  ]);
+  expect(drawing).toEqual(tagged);
+
+  await attach(small("残り.pdf"));
+  await phone.press("Back");
+  await phone.openFromMore(/^Sign out/);
+  await expect(phone.page.getByRole("dialog")).toContainText(
+    /1 .*has not been sent/,
+  );
+  await phone.page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Sign out" })
+    .click();
+  await expect.poll(() => phone.page.evaluate(() => caches.keys())).toEqual([]);
+});
+
 test("what was opened once opens offline after a restart, until sign-out", async ({
   phone,
   standIn,

@@ -14,23 +14,39 @@ export function createFakeFiles() {
     return uri;
   }
 
+  const heldUri = (code, name) => `file:///unsent/${code}/${name}`;
+  const pick = async (source) =>
+    (nextPicks.shift() ?? []).map(({ bytes = "", ...picked }) => ({
+      ...picked,
+      uri: copy(bytes),
+      isPhoto: source !== "file",
+    }));
+
   return {
     copies,
     kept,
     opened,
     willPick: (...picks) => void nextPicks.push(picks),
-    pick: async (source) =>
-      (nextPicks.shift() ?? []).map(({ bytes = "", ...picked }) => ({
-        ...picked,
-        uri: copy(bytes),
-        isPhoto: source !== "file",
-      })),
+    pick,
+    pickedBeforeLaunch: () => pick("camera"),
+    async hold(code, name, { uri }) {
+      copies.set(heldUri(code, name), copies.get(uri)).delete(uri);
+      return { uri: heldUri(code, name) };
+    },
+    findHeld: async (code, name) =>
+      copies.has(heldUri(code, name)) ? { uri: heldUri(code, name) } : null,
+    async dropHeld(code, except) {
+      const wanted = except.map((name) => heldUri(code, name));
+      for (const uri of copies.keys())
+        if (uri.startsWith(heldUri(code, "")) && !wanted.includes(uri))
+          copies.delete(uri);
+    },
     shrinkPhoto: async ({ uri }, edge) => ({
       uri: copy(`${copies.get(uri)} within ${edge}`),
     }),
     measure: async ({ uri }) => copies.get(uri).length,
     release: ({ uri }) => void copies.delete(uri),
-    async formOf(fields, { uri, mime }) {
+    formOf(fields, { uri, mime }) {
       const form = new FormData();
       for (const [name, value] of fields) form.append(name, value);
       form.append("file", new Blob([copies.get(uri)], { type: mime }));

@@ -57,6 +57,12 @@ export const uploadFile = (request, form, { signal, onProgress }) =>
     reply: fileRecord,
   });
 
+export const findUpload = (request, key) =>
+  request({ url: path`/uploads/${key}`, reply: fileRecord }).catch((error) => {
+    if (error.status === 404) return null;
+    throw error;
+  });
+
 export const abandonUpload = (request, key) =>
   request({ method: "DELETE", url: path`/uploads/${key}` });
 

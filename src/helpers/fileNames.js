@@ -45,14 +45,6 @@ export function numberedName(name, number) {
 // The native file libraries read these characters in a path as parts of a URL.
 export const diskName = (name) => safeName(name).replace(/[?#%]/g, "_");
 
-export function shortenName(name, limit = 36) {
-  const characters = [...name];
-  const tail = Math.floor(limit / 3);
-  return characters.length <= limit
-    ? name
-    : `${characters.slice(0, limit - tail - 1).join("")}…${characters.slice(-tail).join("")}`;
-}
-
 const SIZE_UNITS = ["B", "KB", "MB"];
 
 export function formatSize(bytes) {

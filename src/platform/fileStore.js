@@ -4,12 +4,8 @@ import uuid from "react-native-uuid";
 import { diskName } from "../helpers/fileNames";
 
 const { fs } = BlobUtil;
-const PASSING = [
-  "DocumentPicker",
-  "ImagePicker",
-  "ImageManipulator",
-  "partial",
-];
+// Not the image picker's folder: a photo taken as the app was ended waits there.
+const PASSING = ["DocumentPicker", "ImageManipulator", "partial"];
 const DISK_FULL = /ENOSPC|no space/i;
 
 // The cache folder is the one that neither system backs up.
@@ -19,6 +15,9 @@ const shelfOf = (code) => inCache("downloads", segment(code));
 const folderOf = (code, id) => `${shelfOf(code)}/${segment(id)}`;
 const pathOf = (code, { id, name }) =>
   `${folderOf(code, id)}/${diskName(name)}`;
+// The system may empty the cache at any time, so what is not sent yet lies outside it.
+const heldAt = (code) => `${fs.dirs.DocumentDir}/unsent/${segment(code)}`;
+const uriOf = (path) => `file://${encodeURI(path)}`;
 const pickedPath = ({ uri }) =>
   decodeURIComponent(uri.replace(/^file:\/\//, ""));
 
@@ -42,6 +41,27 @@ export const measure = async (picked) =>
   (await fs.stat(pickedPath(picked))).size;
 
 export const release = (picked) => erase(pickedPath(picked)).catch(() => {});
+
+// Android's backup is off for the whole app; iOS is told folder by folder.
+export async function hold(code, name, picked) {
+  const folder = heldAt(code);
+  if (!(await fs.exists(folder))) await fs.mkdir(folder);
+  if (Platform.OS === "ios") await BlobUtil.ios.excludeFromBackupKey(folder);
+  await fs.mv(pickedPath(picked), `${folder}/${name}`);
+  return { uri: uriOf(`${folder}/${name}`) };
+}
+
+// iOS moves the app's folders on an update, so only the name is ever stored.
+export async function findHeld(code, name) {
+  const path = `${heldAt(code)}/${name}`;
+  return (await fs.exists(path)) ? { uri: uriOf(path) } : null;
+}
+
+export async function dropHeld(code, except) {
+  const folder = heldAt(code);
+  for (const name of (await fs.exists(folder)) ? await fs.ls(folder) : [])
+    if (!except.includes(name)) await erase(`${folder}/${name}`);
+}
 
 // Android refuses a part without a type.
 export const partOf = ({ uri, mime }) => ({ uri, name: "upload", type: mime });
@@ -87,7 +107,7 @@ export async function find(code, file) {
     if (!oldName) return null;
     await fs.mv(`${folder}/${oldName}`, path);
   }
-  return `file://${encodeURI(path)}`;
+  return uriOf(path);
 }
 
 export function open(code, file) {

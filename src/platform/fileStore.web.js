@@ -22,15 +22,46 @@ async function keep(code, file, blob) {
 
 export const sweepLeftovers = () => {};
 
-export const partOf = async ({ file, uri }) =>
-  file ?? (await fetch(uri)).blob();
+export const partOf = ({ file }) => file;
 
-export const measure = async (picked) => (await partOf(picked)).size;
+export const measure = async (picked) => picked.file.size;
 
-export const release = ({ uri }) => URL.revokeObjectURL(uri);
+const heldName = (code) => `unsent:${code}`;
+const heldKey = (name) => `/unsent/${name}`;
+// Opening a cache creates it, which must not follow a sign-out.
+const heldIfAny = async (code) =>
+  (await caches.has(heldName(code))) ? caches.open(heldName(code)) : null;
 
-export const keepPicked = async (code, file, picked) =>
-  keep(code, file, await partOf(picked));
+export function release({ uri, held }) {
+  URL.revokeObjectURL(uri);
+  if (held)
+    heldIfAny(held.code)
+      .then((cache) => cache?.delete(heldKey(held.name)))
+      .catch(() => {});
+}
+
+export async function hold(code, name, picked) {
+  const cache = await caches.open(heldName(code));
+  await cache.put(heldKey(name), new Response(picked.file));
+  return { ...picked, held: { code, name } };
+}
+
+export async function findHeld(code, name) {
+  const kept = await caches.match(heldKey(name), { cacheName: heldName(code) });
+  if (!kept) return null;
+  const file = await kept.blob();
+  return { uri: URL.createObjectURL(file), file, held: { code, name } };
+}
+
+export async function dropHeld(code, except) {
+  if (except.length === 0) return void (await caches.delete(heldName(code)));
+  const cache = await caches.open(heldName(code));
+  for (const request of await cache.keys())
+    if (!except.some((name) => request.url.endsWith(heldKey(name))))
+      await cache.delete(request);
+}
+
+export const keepPicked = (code, file, picked) => keep(code, file, picked.file);
 
 export async function download({ url, headers, signal, onProgress }) {
   const reply = await fetch(url, { headers, signal, credentials: "omit" });

@@ -1,5 +1,6 @@
 import * as fileStore from "./fileStore";
-import { pickFiles, shrinkPhoto } from "./pickers";
+import { shrinkPhoto } from "./photos";
+import { pickedBeforeLaunch, pickFiles } from "./pickers";
 
 // Each is a function of its own, so that no native module loads before it is needed.
 export const files = {
@@ -7,13 +8,17 @@ export const files = {
     await fileStore.sweepLeftovers();
     return pickFiles(source, options);
   },
+  pickedBeforeLaunch: () => pickedBeforeLaunch(),
   shrinkPhoto: (picked, edge) => shrinkPhoto(picked, edge),
   measure: (picked) => fileStore.measure(picked),
   release: (picked) => fileStore.release(picked),
-  async formOf(fields, picked) {
+  hold: (code, name, picked) => fileStore.hold(code, name, picked),
+  findHeld: (code, name) => fileStore.findHeld(code, name),
+  dropHeld: (code, except) => fileStore.dropHeld(code, except),
+  formOf(fields, picked) {
     const form = new FormData();
     for (const [name, value] of fields) form.append(name, value);
-    form.append("file", await fileStore.partOf(picked));
+    form.append("file", fileStore.partOf(picked));
     return form;
   },
   download: (transfer) => fileStore.download(transfer),

@@ -8,6 +8,7 @@ import { files } from "./files";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -25,9 +26,13 @@ jest.mock("react-native-blob-util", () => {
     disk,
     config: jest.fn(),
     android: { actionViewIntent: jest.fn() },
-    ios: { openDocument: jest.fn(), presentOptionsMenu: jest.fn() },
+    ios: {
+      excludeFromBackupKey: jest.fn(),
+      openDocument: jest.fn(),
+      presentOptionsMenu: jest.fn(),
+    },
     fs: {
-      dirs: { CacheDir: "/cache" },
+      dirs: { CacheDir: "/cache", DocumentDir: "/documents" },
       exists: async (path) => under(path).length > 0,
       ls: async (path) =>
         under(path).map((each) => each.slice(path.length + 1)),
@@ -76,7 +81,7 @@ const keepFile = async (code, body = "%PDF") =>
 beforeEach(() => disk.clear());
 
 test("the first pick clears copies left by a killed app, and a cancel picks nothing", async () => {
-  disk.set("/cache/ImagePicker/old.jpg", "x");
+  disk.set("/cache/DocumentPicker/old.pdf", "x");
   documents.getDocumentAsync.mockResolvedValue({
     canceled: true,
     assets: null,
@@ -115,6 +120,30 @@ test("a converted photo takes its copy's extension, not the original's", async (
   expect(await files.pick("photos", { multiple: true })).toMatchObject([
     { name: "IMG_1.jpg", mime: undefined, isPhoto: true },
   ]);
+});
+
+test("a photo waits outside the cache and the backup, apart for each location", async () => {
+  images.getPendingResultAsync.mockResolvedValueOnce({
+    assets: [{ uri: "file:///cache/ImagePicker/1.jpg", fileName: "1.jpg" }],
+  });
+  disk.set("/cache/ImagePicker/1.jpg", "photo");
+  disk.set("/documents/unsent/sakura/stray.jpg", "");
+  disk.set("/documents/unsent/yamato/b.jpg", "");
+  const [picked] = await files.pickedBeforeLaunch();
+  const held = await files.hold("sakura", "a.jpg", picked);
+  await files.wipe("sakura");
+  await files.dropHeld("sakura", ["a.jpg"]);
+  expect([...disk.keys()]).toEqual([
+    "/documents/unsent/yamato/b.jpg",
+    "/documents/unsent/sakura/a.jpg",
+  ]);
+  expect(BlobUtil.ios.excludeFromBackupKey.mock.calls).toEqual(
+    Platform.OS === "ios" ? [["/documents/unsent/sakura"]] : [],
+  );
+  expect(await files.findHeld("sakura", "a.jpg")).toEqual(held);
+  await files.release(held);
+  expect(await files.findHeld("sakura", "a.jpg")).toBe(null);
+  expect(await files.pickedBeforeLaunch()).toEqual([]);
 });
 
 test("a refused camera says so and is not opened", async () => {

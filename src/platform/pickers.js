@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -8,7 +8,6 @@ import {
 import { extensionOf, splitName } from "../helpers/fileNames";
 
 const MOST_PHOTOS = 30;
-const JPEG_QUALITY = 0.82;
 // "compatible" asks iOS for JPEG in place of HEIC, which most PCs cannot open.
 const PHOTOS = {
   mediaTypes: ["images"],
@@ -24,6 +23,12 @@ function photoOf({ uri, file, fileName }) {
       : fileName;
   return { uri, file, name, extension, mime: file?.type, isPhoto: true };
 }
+
+// A phone names a new photo at random, so it is named after its time instead.
+const shotsOf = (result) =>
+  result?.assets?.map((asset) =>
+    photoOf({ ...asset, fileName: asset.file?.name }),
+  );
 
 const SOURCES = {
   async file({ multiple }) {
@@ -51,36 +56,12 @@ const SOURCES = {
   async camera() {
     if (!(await requestCameraPermissionsAsync()).granted)
       throw Object.assign(new Error("No camera"), { code: "camera_denied" });
-    const { assets } = await launchCameraAsync(PHOTOS);
-    // A phone names a new photo at random, so it is named after its time instead.
-    return assets?.map((asset) =>
-      photoOf({ ...asset, fileName: asset.file?.name }),
-    );
+    return shotsOf(await launchCameraAsync(PHOTOS));
   },
 };
 
 export const pickFiles = async (source, options) =>
   (await SOURCES[source](options)) ?? [];
 
-// Drawing the pixels afresh is what leaves the location tags behind.
-export async function shrinkPhoto({ uri }, edge) {
-  const context = ImageManipulator.manipulate(uri);
-  const held = [context];
-  const render = async () => held[held.push(await context.renderAsync()) - 1];
-  try {
-    let image = await render();
-    if (Math.max(image.width, image.height) > edge) {
-      context.resize(
-        image.width > image.height ? { width: edge } : { height: edge },
-      );
-      image = await render();
-    }
-    const saved = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
-    });
-    return { uri: saved.uri };
-  } finally {
-    for (const each of held) each.release();
-  }
-}
+export const pickedBeforeLaunch = async () =>
+  shotsOf(await getPendingResultAsync()) ?? [];

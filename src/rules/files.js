@@ -12,6 +12,7 @@ import { isAdmin } from "./people.js";
 
 export const FILE_LIMIT = 50 * 1024 * 1024;
 export const PHOTO_EDGE = 2560;
+export const PHOTO_QUALITY = 0.82;
 export const FILE_PURPOSES = ["drive", "chat", "application"];
 export const FILE_SORTS = ["name", "newest", "largest"];
 export const UNKNOWN_MIME = "application/octet-stream";
@@ -82,6 +83,10 @@ const RASTER_TYPES = ["image/jpeg", "image/png", "image/gif", "image/webp"];
 
 export const isImage = ({ mime }) => RASTER_TYPES.includes(mime);
 
+// What cameras write, and so what may say where it was taken.
+export const isCameraFormat = ({ mime }) =>
+  ["image/jpeg", "image/heic", "image/heif"].includes(mime);
+
 const OFFICE = "application/vnd.openxmlformats-officedocument";
 const MIMES = new Map(
   Object.entries({
@@ -90,6 +95,8 @@ const MIMES = new Map(
     png: "image/png",
     gif: "image/gif",
     webp: "image/webp",
+    heic: "image/heic",
+    heif: "image/heif",
     pdf: "application/pdf",
     txt: "text/plain",
     csv: "text/csv",

@@ -123,14 +123,16 @@ function erase(context, file) {
   return announce(context, context.db.remove("files", file.id));
 }
 
-// A cancel can cross the upload's last byte. Whichever comes first, nothing stays stored.
-function abandon(context) {
-  const { db, user, params } = context;
-  claimUpload(context, params.key, null);
-  const file = db.get(
+const uploadedAs = ({ db, user, params }) =>
+  db.get(
     "SELECT files.* FROM uploads JOIN files ON files.id = fileId WHERE userId = :userId AND key = :key",
     { userId: user.id, key: params.key },
   );
+
+// A cancel can cross the upload's last byte. Whichever comes first, nothing stays stored.
+function abandon(context) {
+  claimUpload(context, context.params.key, null);
+  const file = uploadedAs(context);
   return file && erase(context, changeable(context, file));
 }
 
@@ -159,6 +161,13 @@ export const fileRoutes = [
     status: 201,
     log: logged("create"),
     handle: store,
+  },
+  {
+    method: "GET",
+    path: "/uploads/:key",
+    summary: "The file that one's own upload with this Idempotency-Key stored",
+    reply: fileRecord,
+    handle: (context) => found(uploadedAs(context)),
   },
   {
     method: "DELETE",

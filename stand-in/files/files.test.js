@@ -138,12 +138,15 @@ test("an upload is never served as a page", async (t) => {
 });
 
 test("a repeated key stores once, and an abandoned one stores nothing in either order", async (t) => {
-  const { staff, onDisk, names } = await setUp(t);
+  const { standIn, staff, onDisk, names } = await setUp(t);
   const send = (key, bytes = "x") => upload(staff, "a.txt", bytes, { key });
   const first = await send("one");
   assert.deepEqual((await send("one")).body, first.body);
   assert.equal((await send("one", "y")).status, 409);
   assert.equal(onDisk().length, 1);
+  assert.deepEqual(await staff.get("/uploads/one"), first.body);
+  const other = await standIn.signIn("sakura", "admin");
+  assert.equal((await other.call("GET", "/uploads/one")).status, 404);
   await staff.delete("/uploads/one");
   await staff.delete("/uploads/two");
   assert.equal((await send("two")).body.error, "upload_abandoned");

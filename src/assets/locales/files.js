@@ -1,6 +1,7 @@
 export const en = {
   title: "Files",
   file: "File",
+  image: "Image",
   upload: "Upload",
   open: "Open",
   openElsewhere: "Save or open in another app",
@@ -51,13 +52,24 @@ export const en = {
     unsent: "Not uploaded yet (%{count})",
     preparing: "Preparing…",
     waiting: "Waiting",
-    cutOff: "The connection was lost. Please retry.",
+    cutOff: "Connection lost",
     sending: "Uploading %{percent}%",
     downloading: "Downloading %{percent}%",
     retry: "Retry: %{name}",
     cancel: "Cancel: %{name}",
     remove: "Remove: %{name}",
-    interrupted: "A file could not be uploaded.",
+    retryAll: "Retry all",
+    discard: {
+      title: "Discard this photo?",
+      message: "It has not been sent, and is not in your photo library.",
+    },
+    notKept:
+      "This device is out of space. Keep the app open until the file is sent.",
+    left: {
+      chat: "An attachment in Chat has not been sent.",
+      application: "An application's attachment has not been uploaded.",
+      drive: "An upload to Files has not finished.",
+    },
   },
   errors: {
     too_large: "File too large (max 50 MB)",
@@ -70,6 +82,9 @@ export const en = {
     file_locked:
       "This file is on a submitted application and cannot be changed.",
     unreadable: "The file could not be read. Please choose it again.",
+    interrupted: "Interrupted",
+    folder_gone: "Its folder was deleted. Retry puts it in Shared files.",
+    not_converted: "This photo could not be converted to JPEG.",
     camera_denied: "Allow this app to use the camera in the device's settings.",
     no_viewer: "No app on this device can open this kind of file.",
   },
@@ -78,6 +93,7 @@ export const en = {
 export const ja = {
   title: "ファイル",
   file: "ファイル",
+  image: "画像",
   upload: "アップロード",
   open: "開く",
   openElsewhere: "保存・ほかのアプリで開く",
@@ -128,13 +144,24 @@ export const ja = {
     unsent: "未送信のファイル %{count}件",
     preparing: "準備中…",
     waiting: "待機中",
-    cutOff: "通信が切れました。再試行してください。",
+    cutOff: "通信が切れました",
     sending: "アップロード中 %{percent}%",
     downloading: "ダウンロード中 %{percent}%",
     retry: "再試行: %{name}",
     cancel: "キャンセル: %{name}",
     remove: "外す: %{name}",
-    interrupted: "アップロードできなかったファイルがあります。",
+    retryAll: "すべて再試行",
+    discard: {
+      title: "この写真を破棄しますか？",
+      message: "まだ送信されておらず、端末の写真にも保存されていません。",
+    },
+    notKept:
+      "端末の空き容量が足りません。送信が終わるまでアプリを閉じないでください。",
+    left: {
+      chat: "チャットに未送信の添付ファイルがあります。",
+      application: "申請にアップロードできていない添付ファイルがあります。",
+      drive: "共有フォルダにアップロードできていないファイルがあります。",
+    },
   },
   errors: {
     too_large: "ファイルサイズが大きすぎます（最大50MB）",
@@ -147,6 +174,10 @@ export const ja = {
     folder_not_empty: "先にフォルダの中身を移動または削除してください。",
     file_locked: "申請済みの添付ファイルは変更できません。",
     unreadable: "ファイルを読み込めませんでした。もう一度選んでください。",
+    interrupted: "送信が中断されました",
+    folder_gone:
+      "フォルダが削除されました。再試行すると「共有フォルダ」に保存します。",
+    not_converted: "この写真をJPEGに変換できませんでした。",
     camera_denied: "端末の設定で、このアプリにカメラの使用を許可してください。",
     no_viewer: "この種類のファイルを開けるアプリが端末にありません。",
   },

@@ -1,9 +1,9 @@
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, size, space, themed } from "../../assets/theme";
-import { formatSize, shortenName } from "../../helpers/fileNames";
+import { formatSize } from "../../helpers/fileNames";
 import { isImage } from "../../rules/files";
-import { IconButton } from "../Button";
+import { Button, IconButton } from "../Button";
 import { Card } from "../Card";
 import { Row } from "../Row";
 import { Text } from "../Text";
@@ -13,17 +13,19 @@ import { percentOf, ProgressBar } from "./ProgressBar";
 
 // Two rows and a half, so that more are seen to follow.
 const TALLEST = 184;
+// A small phone must keep room for the keyboard and what is being answered.
+const SHARE_OF_SCREEN = 0.22;
 
-function statusOf({ state, progress, error, size: bytes }, online, t) {
-  if (!online && state === "picked") return t("common.needsConnection");
+function statusOf({ state, progress, error, size: bytes, uri }, online, t) {
+  if (!online && state !== "refused" && state !== "sending")
+    return t("common.needsConnection");
   if (online && error === "network") return t("files.transfers.cutOff");
   if (error) return t.error(error, { module: "files" });
+  if (!uri) return t("files.transfers.preparing");
   if (state === "sending")
     return t("files.transfers.sending", { percent: percentOf(progress) });
   if (state === "waiting") return t("files.transfers.waiting");
-  return bytes === undefined
-    ? t("files.transfers.preparing")
-    : formatSize(bytes);
+  return formatSize(bytes);
 }
 
 function UploadRow({ item, online, onRetry, onCancel }) {
@@ -34,9 +36,9 @@ function UploadRow({ item, online, onRetry, onCancel }) {
   return (
     <Row
       lines={1}
-      title={shortenName(name, 22)}
+      title={name}
       leading={
-        isImage(item) && item.size !== undefined && state !== "refused" ? (
+        isImage(item) && item.uri ? (
           <LocalImage uri={item.uri} style={styles.thumbnail} />
         ) : (
           <FileTile name={name} />
@@ -84,21 +86,35 @@ export function AttachmentTray({
 }) {
   const t = useT();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   if (items.length === 0) return null;
   // What went wrong comes first, so that it is never out of sight.
   const rows = [
     ...items.filter(({ error }) => error),
     ...items.filter(({ error }) => !error),
   ];
+  const failed = items.filter(({ state }) => state === "failed");
   return (
     <Card style={[styles.tray, style]}>
-      <Text type="tag" tone="soft" style={styles.heading}>
-        {t("files.transfers.unsent", { count: items.length })}
-      </Text>
+      <View style={styles.heading}>
+        <Text type="tag" tone="soft" style={styles.count}>
+          {t("files.transfers.unsent", { count: items.length })}
+        </Text>
+        {failed.length > 1 && (
+          <Button
+            kind="link"
+            title={t("files.transfers.retryAll")}
+            onPress={() => failed.forEach(({ key }) => retry(key))}
+          />
+        )}
+      </View>
       <ScrollView
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        style={styles.rows}
+        style={[
+          styles.rows,
+          { maxHeight: Math.min(TALLEST, height * SHARE_OF_SCREEN) },
+        ]}
       >
         {rows.map((item) => (
           <UploadRow
@@ -117,11 +133,14 @@ export function AttachmentTray({
 const useStyles = themed((palette) => ({
   tray: { borderColor: palette.tones.accent.fill },
   heading: {
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.tiny,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.gutter,
+    paddingRight: space.small,
     backgroundColor: palette.tones.soft.fill,
   },
-  rows: { maxHeight: TALLEST, paddingRight: space.tiny },
+  count: { flex: 1, paddingVertical: space.tiny },
+  rows: { paddingRight: space.tiny },
   thumbnail: {
     width: size.target,
     height: size.target,

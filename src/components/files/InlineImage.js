@@ -8,20 +8,25 @@ import { LocalImage } from "./LocalImage";
 import { ProgressBar } from "./ProgressBar";
 
 // One shape for every image, so that nothing moves when it arrives.
-export function InlineImage({ name, download, onBroken, ...press }) {
+export function InlineImage({ name, download, ...press }) {
   const styles = useStyles();
   const t = useT();
-  const { uri, progress, error } = download;
+  const { uri, progress, error, onError } = download;
+  const reason = error && t.error(error.code, { module: "files" });
   return (
-    <Tappable {...press} label={name} style={styles.frame}>
+    <Tappable
+      {...press}
+      label={reason ? `${name} ${reason}` : name}
+      style={styles.frame}
+    >
       {uri ? (
-        <LocalImage uri={uri} onError={onBroken} style={styles.image} />
+        <LocalImage uri={uri} onError={onError} style={styles.image} />
       ) : (
         <View style={styles.pending}>
           <Icon name={error ? "cloud-offline-outline" : "image-outline"} />
           {error && (
             <Text type="meta" color="secondary" center>
-              {t.error(error.code, { module: "files" })}
+              {reason}
             </Text>
           )}
           {progress !== undefined && (

@@ -10,7 +10,7 @@ import { LocalImage } from "./LocalImage";
 const LARGEST_SCALE = 8;
 const STEP = 2;
 
-export function ZoomableImage({ uri, name, onBroken }) {
+export function ZoomableImage({ uri, name, onError }) {
   const styles = useStyles();
   const t = useT();
   const zoom = useRef(null);
@@ -38,7 +38,7 @@ export function ZoomableImage({ uri, name, onBroken }) {
             contentFit="contain"
             allowDownscaling={false}
             onLoad={({ source }) => setRatio(source.width / source.height)}
-            onError={onBroken}
+            onError={onError}
             style={area && ratio ? fitContainer(ratio, area) : area}
           />
         </ResumableZoom>

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useSyncExternalStore } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from "react";
 import { useT } from "../../assets/locales";
 import { useConnection, useOnline } from "../useConnection";
 import { useAsk, useToast } from "../useFeedback";
@@ -17,9 +18,8 @@ export function useAttachments(
   const t = useT();
   const ask = useAsk();
   const toast = useToast();
-  const { device, parts } = useConnection();
+  const { uploads, picking } = useConnection().parts.files;
   const online = useOnline();
-  const { uploads } = parts.files;
   const items = useSyncExternalStore(uploads.subscribe, () =>
     uploads.itemsOf(group),
   );
@@ -28,6 +28,9 @@ export function useAttachments(
     () => uploads.deliverTo(group, onUploaded),
     [uploads, group, onUploaded],
   );
+
+  useEffect(() => void picking.recover(group), [picking, group]);
+  useFocusEffect(useCallback(() => uploads.watch(group), [uploads, group]));
 
   return useMemo(() => {
     async function choose() {
@@ -42,14 +45,32 @@ export function useAttachments(
       });
       if (!source) return;
       try {
-        const picks = await device.files.pick(source, { multiple });
-        uploads.add(group, picks, { purpose, folderId, startAtOnce });
+        await picking.pick(source, {
+          group,
+          multiple,
+          purpose,
+          folderId,
+          startAtOnce,
+        });
       } catch ({ code }) {
         toast.failure(
           { code: code === "camera_denied" ? code : "unreadable" },
           "files",
         );
       }
+    }
+    // The camera keeps no copy, and the button lies next to Retry.
+    async function cancel(key) {
+      const { isOnlyCopy, state } = items.find((item) => item.key === key);
+      const question = {
+        danger: true,
+        icon: "trash-outline",
+        title: t("files.transfers.discard.title"),
+        message: t("files.transfers.discard.message"),
+        action: t("common.discard"),
+      };
+      if (!isOnlyCopy || state === "picked" || (await ask(question)))
+        uploads.cancel(key);
     }
     const some = (...states) =>
       items.some(({ state }) => states.includes(state));
@@ -61,17 +82,17 @@ export function useAttachments(
       choose,
       start: () => uploads.start(group),
       retry: uploads.retry,
-      cancel: uploads.cancel,
+      cancel,
       cancelAll: () => uploads.cancelAll(group),
     };
   }, [
     ask,
-    device,
     folderId,
     group,
     items,
     multiple,
     online,
+    picking,
     purpose,
     startAtOnce,
     t,

@@ -46,10 +46,14 @@ export function useDownload(file) {
 }
 
 // Loads at once, and again when the connection returns.
-export function useImage(file) {
+// An image that fails to draw may only have been renamed or cleared, so it is looked for once more.
+export function useImage(file, onBroken) {
   const download = useDownload(file);
   const online = useOnline();
   const load = useEffectEvent(download.load);
   useEffect(() => void load(), [file.id, file.name, online]);
-  return download;
+  return {
+    ...download,
+    onError: async () => (await download.load())?.isNew === false && onBroken(),
+  };
 }

@@ -3,7 +3,7 @@ import { downloadFile } from "../../api/files.js";
 import { createSignal } from "../../helpers/signal.js";
 import { isImage } from "../../rules/files.js";
 import { createShelf } from "./shelf.js";
-import { requireOnline, shareOf, whileMoving } from "./transfer.js";
+import { shareOf, whileMoving } from "./transfer.js";
 
 const UNTOUCHED = {};
 
@@ -24,7 +24,10 @@ export function createDownloads(connection) {
   }
 
   async function transmit(file, cancelled) {
-    requireOnline(connection);
+    if (!connection.isOnline()) {
+      connection.checkOnline();
+      throw noAnswer();
+    }
     show(file.id, { progress: 0 });
     const { keep, discard } = await connection.withToken((headers) =>
       whileMoving(
@@ -41,9 +44,12 @@ export function createDownloads(connection) {
 
   async function obtain(file, cancelled) {
     try {
-      const uri = (await shelf.find(file)) ?? (await transmit(file, cancelled));
+      const kept = await shelf.find(file);
+      const isNew = !kept || kept !== states.get(file.id)?.uri;
+      const uri = kept ?? (await transmit(file, cancelled));
       if (cancelled.aborted) throw new Failure("cancelled");
       show(file.id, { uri });
+      return { isNew };
     } catch (thrown) {
       const error = asFailure(thrown, new Failure("storage_full"));
       show(file.id, error.code === "cancelled" ? UNTOUCHED : { error });

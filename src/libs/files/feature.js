@@ -1,5 +1,6 @@
 import { createAbandoned } from "./abandoned.js";
 import { createDownloads } from "./downloads.js";
+import { createPicking } from "./picking.js";
 import { fileListQuery, fileQuery, foldersQuery } from "./queries.js";
 import { createUploads } from "./uploads.js";
 
@@ -16,10 +17,15 @@ export default {
     const abandoned = createAbandoned(connection);
     const downloads = createDownloads(connection);
     const uploads = createUploads(connection, { abandoned, downloads });
+    const picking = createPicking(connection, uploads);
     return {
       uploads,
+      picking,
       downloads,
-      onReachable: abandoned.flush,
+      onReachable() {
+        abandoned.flush();
+        uploads.onReachable();
+      },
       onFrame({ type, targetType, targetId }) {
         if (type === "changed" && targetType === "file")
           recheck(connection, targetId).catch(() => {});
@@ -35,5 +41,6 @@ export default {
       client.prefetchQuery(foldersQuery(connection)),
       client.prefetchInfiniteQuery(fileListQuery(connection, { sort: "name" })),
     ]),
-  wipe: (device, code) => device.files.wipe(code),
+  wipe: ({ files }, code, { unsentToo } = {}) =>
+    Promise.all([files.wipe(code), unsentToo && files.dropHeld(code, [])]),
 };

@@ -29,10 +29,4 @@ export async function whileMoving({ clock }, cancelled, onProgress, transfer) {
   }
 }
 
-export function requireOnline(connection) {
-  if (connection.isOnline()) return;
-  connection.checkOnline();
-  throw noAnswer();
-}
-
 export const shareOf = (bytes, size) => Math.min(1, bytes / (size || 1));

@@ -101,6 +101,63 @@ test("attached photos are redrawn and arrive in order; one for Files is untouche
   ]);
 });
 
+test("a JPEG attached as a file is redrawn too; a drawing, and a JPEG for Files, are not", async (t) => {
+  const { account, pick, emptied, delivered } = await setUp(t);
+  const files = ["a.JPEG", "b.heic", "c.png", "d.pdf"];
+  await pick(
+    files.map((name) => ({ name, bytes: name })),
+    { purpose: "application" },
+  );
+  await emptied();
+  await pick([{ name: "e.jpg", bytes: "e.jpg" }]);
+  await emptied();
+  const bytes = await Promise.all(
+    delivered.map(({ id }) => account.get(`/files/${id}`)),
+  );
+  assert.deepEqual(bytes.map(String), [
+    "a.JPEG within 2560",
+    "b.heic within 2560",
+    "c.png",
+    "d.pdf",
+    "e.jpg",
+  ]);
+});
+
+test("a file whose folder was deleted meanwhile goes to the top on Retry", async (t) => {
+  const { account, uploads, pick, reaches, emptied, delivered } =
+    await setUp(t);
+  const folder = await account.post("/folders", { name: "現場" });
+  await account.delete(`/folders/${folder.id}`);
+  await pick([{ bytes: "x" }], { source: "camera", folderId: folder.id });
+  const { key, error } = await reaches("failed");
+  assert.equal(error, "folder_gone");
+  uploads.retry(key);
+  await emptied();
+  assert.equal(delivered[0].folderId, null);
+});
+
+test("when the signal goes, the files behind wait, and one Retry is enough once it is back", async (t) => {
+  const { standIn, uploads, pick, reaches, emptied, items, delivered, phone } =
+    await setUp(t);
+  await standIn.control("faults", { ...UPLOADS, dropReply: true });
+  await pick([{ name: "1.pdf" }, { name: "2.pdf" }], { purpose: "chat" });
+  await reaches("failed");
+  assert.deepEqual(
+    items().map(({ state }) => state),
+    ["failed", "failed"],
+  );
+  assert.deepEqual(
+    phone.notices.map(({ text }) => text),
+    ["files.transfers.left.chat"],
+  );
+  uploads.start("tray");
+  await emptied();
+  assert.deepEqual(
+    delivered.map(({ name }) => name),
+    ["1.pdf", "2.pdf"],
+  );
+});
+
 test("offline, a file stays picked and goes only on Retry", async (t) => {
   const { phone, connection, uploads, pick, reaches, emptied, posts } =
     await setUp(t);
@@ -116,16 +173,16 @@ test("offline, a file stays picked and goes only on Retry", async (t) => {
   assert.equal((await posts()).length, 1);
 });
 
-test("a retry after a lost reply stores once", async (t) => {
-  const { standIn, connection, uploads, pick, reaches, emptied, onDisk } =
+test("after a lost reply, a shared file finishes by itself and an attachment on Retry, neither sent twice", async (t) => {
+  const { standIn, uploads, pick, reaches, emptied, onDisk, posts } =
     await setUp(t);
-  await standIn.control("faults", { ...UPLOADS, dropReply: true });
+  await standIn.control("faults", { ...UPLOADS, dropReply: true, times: 2 });
   await pick([{ name: "a.txt", bytes: "x" }]);
-  const { key } = await reaches("failed");
-  await until(connection.isOnline);
-  uploads.retry(key);
   await emptied();
-  assert.equal(onDisk().length, 1);
+  await pick([{ name: "b.txt", bytes: "x" }], { purpose: "chat" });
+  uploads.retry((await reaches("failed")).key);
+  await emptied();
+  assert.deepEqual([onDisk().length, (await posts()).length], [2, 2]);
 });
 
 test("a cancel after the last byte stores nothing, also offline and across a restart", async (t) => {
@@ -247,14 +304,11 @@ test("a file deleted elsewhere leaves the device", async (t) => {
   await until(() => phone.files.kept.size === 0);
 });
 
-test("a session that ends mid-upload says that the file was not sent", async (t) => {
-  const { standIn, phone, pick, reaches } = await setUp(t);
-  await standIn.control("faults", { ...UPLOADS, delay: 60_000 });
-  await pick([{ name: "a.txt", bytes: "x" }]);
-  await reaches("sending");
-  await standIn.control("expire", { tokens: "refresh" });
-  await until(() =>
-    phone.notices.some(({ text }) => text === "files.transfers.interrupted"),
-  );
-  await until(() => phone.files.copies.size === 0);
+test("a copy that has left the device is fetched again, which is not a broken image", async (t) => {
+  const { phone, downloads, share } = await setUp(t);
+  const file = await share("a.png", "x");
+  await downloads.load(file);
+  assert.deepEqual(await downloads.load(file), { isNew: false });
+  await phone.workspace.clearCache("sakura");
+  assert.deepEqual(await downloads.load(file), { isNew: true });
 });

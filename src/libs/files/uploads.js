@@ -1,44 +1,47 @@
-import { isRefusal } from "../../api/failure.js";
-import { uploadFields, uploadFile } from "../../api/files.js";
+import { isRefusal, isUnanswered } from "../../api/failure.js";
+import { findUpload } from "../../api/files.js";
 import { createTurns } from "../../helpers/inTurn.js";
 import { createSignal } from "../../helpers/signal.js";
-import { describePicked, prepare } from "./preparation.js";
+import { createHeld } from "./held.js";
+import { createPreparation, describePicked } from "./preparation.js";
 import { storeFile } from "./queries.js";
-import { requireOnline, shareOf, whileMoving } from "./transfer.js";
+import { transmit } from "./sending.js";
 
 const NONE = [];
-const LARGE = 2 * 1024 * 1024;
 // Attachments go one at a time, so that they arrive in the order picked.
 const atOnce = ({ purpose }) => (purpose === "drive" ? 3 : 1);
 
-const viewOf = ({ key, name, mime, size, picked, state, progress, error }) => ({
-  key,
-  name,
-  mime,
-  size,
-  uri: picked.uri,
-  state,
-  progress,
-  error,
-});
+const SHOWN = "key name mime size uri state progress error isOnlyCopy".split(
+  " ",
+);
+const viewOf = (job) =>
+  Object.fromEntries(SHOWN.map((name) => [name, job[name]]));
 
 // A job is picked → waiting → sending → gone, or else failed (a retry may help) or refused (it will not).
 // Its key is its Idempotency-Key for life. A group is one tray: a room, a form's field, or Files.
 export function createUploads(connection, { abandoned, downloads }) {
   const { device } = connection;
+  const held = createHeld(connection);
+  const preparation = createPreparation(device, held);
   const jobs = new Map();
   const views = new Map();
   const receivers = new Map();
+  const inSight = new Set();
   const changes = createSignal();
-  const inTurn = createTurns();
+  let order = held.restored.at(-1)?.order ?? 0;
   let closed = false;
 
-  const jobsOf = (group) =>
-    [...jobs.values()].filter((job) => job.group === group);
+  const jobsOf = (group, ...states) =>
+    [...jobs.values()].filter(
+      (job) =>
+        job.group === group &&
+        (states.length === 0 || states.includes(job.state)),
+    );
 
   // The user may be on another screen, or at another location, by now.
-  const sayInterrupted = () =>
-    connection.notice({ text: "files.transfers.interrupted" });
+  const sayUnsent = ({ group, purpose }) =>
+    !inSight.has(group) &&
+    connection.notice({ text: `files.transfers.left.${purpose}` });
 
   function publish(group) {
     views.set(group, jobsOf(group).map(viewOf));
@@ -50,38 +53,64 @@ export function createUploads(connection, { abandoned, downloads }) {
     publish(job.group);
   }
 
+  const showReady = (job) => update(job, { uri: job.picked.uri });
+
+  // `job.inTurn` keeps apart the steps that move its bytes.
+  function enter(job, take) {
+    Object.assign(job, { stop: new AbortController(), inTurn: createTurns() });
+    job.inTurn(() =>
+      take(job).catch(({ code }) =>
+        update(job, { state: "refused", error: code }),
+      ),
+    );
+    jobs.set(job.key, job);
+    return job;
+  }
+
+  const prepare = (job) =>
+    job.inTurn(async () => {
+      if (job.state === "refused") return;
+      if (job.redraw) await preparation.redraw(job);
+      showReady(job);
+    });
+
   function drop(job) {
     jobs.delete(job.key);
     job.stop.abort();
-    job.prepared.then(() => device.files.release(job.picked));
+    job.inTurn(() => held.forget(job)).catch(() => {});
     publish(job.group);
   }
 
-  async function transmit(job) {
-    requireOnline(connection);
-    // An expired token would be refused only after the whole body had been sent.
-    if (job.size > LARGE) await connection.refreshProfile();
-    const form = await device.files.formOf(uploadFields(job), {
-      ...job.picked,
-      mime: job.mime,
+  function fail(job, error) {
+    const lostFolder = Boolean(error.fields?.folderId);
+    if (lostFolder) job.folderId = undefined;
+    // With no signal, those behind it would only time out one by one, or overtake it.
+    if (isUnanswered(error))
+      for (const next of jobsOf(job.group, "waiting"))
+        Object.assign(next, { state: "failed", error: error.code });
+    update(job, {
+      state: isRefusal(error) && !lostFolder ? "refused" : "failed",
+      error: lostFolder ? "folder_gone" : (error.code ?? "unknown"),
+      delivering: false,
     });
-    return whileMoving(
-      device,
-      job.stop.signal,
-      (bytes) => update(job, { progress: shareOf(bytes, job.size) }),
-      (transfer) => {
-        job.mayBeStored = true;
-        return uploadFile(connection.requestOnce(job.key), form, transfer);
-      },
-    );
+    sayUnsent(job);
+    if (isUnanswered(error)) finishIfArrived(job);
+  }
+
+  // A shared file whose reply was lost is in the list already, and removing its row would delete it.
+  async function finishIfArrived({ key, purpose, state, mayBeStored }) {
+    if (purpose !== "drive" || state !== "failed" || !mayBeStored) return;
+    if (await findUpload(connection.request, key).catch(() => null)) retry(key);
   }
 
   async function send(job) {
     update(job, { state: "sending", progress: 0 });
     try {
-      await job.prepared;
-      if (job.state !== "sending") return;
-      const file = await transmit(job);
+      await prepare(job);
+      if (job.state !== "sending" || !jobs.has(job.key)) return;
+      const file = await transmit(connection, job, (progress) =>
+        update(job, { progress }),
+      );
       if (!jobs.has(job.key)) return;
       job.delivering = true;
       await downloads.adopt(file, job.picked);
@@ -91,29 +120,24 @@ export function createUploads(connection, { abandoned, downloads }) {
       await receivers.get(job.group)?.(file);
       drop(job);
     } catch (error) {
-      if (!jobs.has(job.key)) return;
-      update(job, {
-        state: isRefusal(error) ? "refused" : "failed",
-        error: error.code ?? "unknown",
-        delivering: false,
-      });
-      if (job.mayBeStored) sayInterrupted();
+      if (jobs.has(job.key)) fail(job, error);
     } finally {
       advance(job.group);
     }
   }
 
   function advance(group) {
-    const having = (state) =>
-      jobsOf(group).filter((job) => job.state === state);
-    let sending = having("sending").length;
-    for (const job of having("waiting")) if (sending++ < atOnce(job)) send(job);
+    let sending = jobsOf(group, "sending").length;
+    for (const job of jobsOf(group, "waiting"))
+      if (sending++ < atOnce(job)) send(job);
   }
 
   function enqueue(group, chosen) {
-    for (const job of chosen)
-      if (["picked", "failed"].includes(job.state))
-        Object.assign(job, { state: "waiting", error: undefined });
+    for (const job of chosen) {
+      if (!["picked", "failed"].includes(job.state)) continue;
+      Object.assign(job, { state: "waiting", error: undefined, started: true });
+      held.save(job);
+    }
     publish(group);
     advance(group);
   }
@@ -130,32 +154,50 @@ export function createUploads(connection, { abandoned, downloads }) {
     if (job.mayBeStored) abandoned.add(key);
   }
 
-  function add(group, picks, { purpose, folderId, startAtOnce }) {
-    if (closed) return picks.forEach((picked) => device.files.release(picked));
-    const added = picks.map((picked) => {
-      const job = {
-        ...describePicked(picked, purpose, device.clock.now()),
-        ...{ group, picked, purpose, folderId },
-        key: device.newId(),
-        state: "picked",
-        stop: new AbortController(),
-      };
-      // One at a time: a decoded photo takes tens of megabytes.
-      job.prepared = inTurn(() => prepare(device, job)).then(
-        () => publish(group),
-        (error) => update(job, { state: "refused", error: error.code }),
-      );
-      jobs.set(job.key, job);
-      return job;
-    });
+  function add(group, picks, { startAtOnce, ...options }) {
+    if (closed) {
+      if (picks.length > 0)
+        connection.notice({ text: "files.errors.unreadable" });
+      return picks.forEach((picked) => device.files.release(picked));
+    }
+    const added = picks.map((picked) =>
+      enter(
+        {
+          ...describePicked(picked, options.purpose, device.clock.now()),
+          ...{ ...options, group, picked },
+          key: device.newId(),
+          order: ++order,
+          state: "picked",
+        },
+        preparation.admit,
+      ),
+    );
+    for (const job of added)
+      prepare(job).catch((error) => job.state === "picked" && fail(job, error));
     enqueue(group, startAtOnce ? added : []);
   }
+
+  // Nothing resumes by itself: only a tray's screen knows where its files go.
+  for (const job of held.restored) {
+    const state = job.started
+      ? { state: "failed", error: "interrupted", mayBeStored: true }
+      : { state: "picked" };
+    enter({ ...job, ...state }, (each) =>
+      held.find(each).then(() => showReady(each)),
+    );
+    publish(job.group);
+  }
+  let unmentioned = held.restored.filter(({ started }) => started);
 
   return {
     subscribe: changes.subscribe,
     itemsOf: (group) => views.get(group) ?? NONE,
     groups: () => [...new Set([...jobs.values()].map(({ group }) => group))],
     deliverTo: (group, receive) => void receivers.set(group, receive),
+    watch(group) {
+      inSight.add(group);
+      return () => void inSight.delete(group);
+    },
     add,
     start: (group) => enqueue(group, jobsOf(group)),
     retry,
@@ -165,11 +207,18 @@ export function createUploads(connection, { abandoned, downloads }) {
       for (const job of jobs.values())
         if (`${job.group}:`.startsWith(`${group}:`)) cancel(job.key);
     },
+    async onReachable() {
+      await Promise.all([...jobs.values()].map(finishIfArrived));
+      const job = unmentioned.find(
+        ({ key }) => jobs.get(key)?.state === "failed",
+      );
+      if (job) sayUnsent(job);
+      unmentioned = NONE;
+    },
     close() {
       closed = true;
-      if ([...jobs.values()].some(({ state }) => state === "sending"))
-        sayInterrupted();
-      [...jobs.values()].forEach(drop);
+      jobs.forEach(({ stop }) => stop.abort());
+      jobs.clear();
     },
   };
 }

@@ -16,10 +16,10 @@ import { isImage } from "../../rules/files";
 const LARGEST_INLINE = 8 * 1024 * 1024;
 
 function AttachedImage({ file, onLongPress, onBroken }) {
-  const download = useImage(file);
+  const download = useImage(file, onBroken);
   return (
     <InlineImage
-      {...{ onLongPress, onBroken }}
+      onLongPress={onLongPress}
       name={file.name}
       download={download}
       onPress={download.view}

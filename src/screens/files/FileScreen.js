@@ -9,7 +9,6 @@ import { ZoomableImage } from "../../components/files/ZoomableImage";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { FailedState, Loaded } from "../../components/States";
 import { Text } from "../../components/Text";
-import { shortenName } from "../../helpers/fileNames";
 import { useDownload, useFile, useImage } from "../../hooks/files/useDownload";
 import { useFileDetail } from "../../hooks/files/useFileDetail";
 import { isImage } from "../../rules/files";
@@ -46,10 +45,13 @@ function Summary({ file, progress }) {
 function Picture({ file, onBroken }) {
   const t = useT();
   const detailOf = useFileDetail();
-  const { uri, progress, error, load, open } = useImage(file);
+  const { uri, progress, error, load, open, onError } = useImage(
+    file,
+    onBroken,
+  );
   return (
     <Screen
-      title={shortenName(file.name, 14)}
+      title={t("files.image")}
       actions={
         <IconButton
           icon="share-outline"
@@ -59,14 +61,19 @@ function Picture({ file, onBroken }) {
       }
       footer={
         uri && (
-          <Text type="meta" color="secondary" center>
-            {detailOf(file)}
-          </Text>
+          <View>
+            <Text center selectable numberOfLines={2}>
+              {file.name}
+            </Text>
+            <Text type="meta" color="secondary" center>
+              {detailOf(file)}
+            </Text>
+          </View>
         )
       }
     >
       {uri ? (
-        <ZoomableImage {...{ uri, onBroken }} name={file.name} />
+        <ZoomableImage {...{ uri, onError }} name={file.name} />
       ) : error ? (
         <FailedState error={error} onRetry={load} />
       ) : (

@@ -3,6 +3,24 @@ import { BackHandler } from "react-native";
 import { press, signIn, startApp, type } from "../../../testing/native/app";
 import { until } from "../../../testing/until";
 
+test("a photo that failed to upload is discarded only after a question", async () => {
+  const { phone } = await startApp();
+  await signIn("sakura", "staff");
+  await press("More", "tab");
+  await press(/^Files/);
+  phone.files.willPick({ name: "基礎.jpg", bytes: "photo" });
+  await press("Upload");
+  phone.files.formOf = () => {
+    throw new Error("Unreadable");
+  };
+  await press("Take photo");
+  await press("Remove: 基礎.jpg");
+  await screen.findByText("Discard this photo?");
+  expect(phone.files.copies.size).toBe(1);
+  await press("Discard");
+  await until(() => phone.files.copies.size === 0);
+});
+
 test("a file is uploaded into a new folder and opened, and Back goes up", async () => {
   const backListeners = jest.spyOn(BackHandler, "addEventListener");
   const { phone } = await startApp();
