@@ -1,17 +1,19 @@
 import * as v from "valibot";
-import { requiredText, TITLE_LIMIT } from "../../src/rules/fields.js";
 import { ROLES } from "../../src/rules/people.js";
 import { credentials } from "../../src/rules/sessions.js";
 import { unknownOrMissing } from "../seed/apply.js";
+import { keyword, oneLineName } from "../seed/fields.js";
 import { derivedId, seedId } from "../seed/ids.js";
 import { hashPassword } from "../sessions/passwords.js";
 import { endSessions } from "../sessions/tokens.js";
 
+const NEW_USER = { role: "staff", active: true };
+
 const department = v.strictObject(
   {
     id: v.optional(seedId),
-    name: requiredText(TITLE_LIMIT),
-    parentId: v.nullish(seedId, null),
+    name: oneLineName,
+    parentId: v.nullish(seedId),
   },
   unknownOrMissing,
 );
@@ -20,10 +22,12 @@ const user = v.strictObject(
   {
     id: v.optional(seedId),
     ...credentials.entries,
-    displayName: requiredText(TITLE_LIMIT),
-    role: v.optional(v.picklist(ROLES), "staff"),
-    departmentId: v.nullish(seedId, null),
-    active: v.optional(v.boolean(), true),
+    displayName: oneLineName,
+    role: v.optional(
+      v.pipe(keyword, v.picklist(ROLES, "must_be_staff_or_approver_or_admin")),
+    ),
+    departmentId: v.nullish(seedId),
+    active: v.optional(v.boolean("must_be_true_or_false")),
   },
   unknownOrMissing,
 );
@@ -31,7 +35,7 @@ const user = v.strictObject(
 function applyDepartments({ db }, { code, departments }, refuse) {
   const rows = departments.map((each) =>
     db.upsert("departments", {
-      id: derivedId(code, each.name, each.parentId),
+      id: derivedId(code, each.name, each.parentId ?? null),
       ...each,
     }),
   );
@@ -70,9 +74,11 @@ function applyUsers({ db, service, tenant }, { code, users }, refuse) {
       refuse(`users.${index}.departmentId`, "no such department");
     applied.add(id);
     if (!hashes.has(password)) hashes.set(password, hashPassword(password));
-    db.upsert("users", { ...fields, id });
+    // What the seed leaves out stays as it is, so it never brings back someone who was deactivated.
+    const before = db.find("users", id) ?? NEW_USER;
+    const { active } = db.upsert("users", { ...before, ...fields, id });
     db.upsert("passwords", { id, hash: hashes.get(password) });
-    if (!fields.active)
+    if (!active)
       endSessions(service, tenant, "account_inactive", { userId: id });
   });
 }

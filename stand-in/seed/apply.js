@@ -1,19 +1,14 @@
 import * as v from "valibot";
-import { requiredText, TITLE_LIMIT, validate } from "../../src/rules/fields.js";
+import { validate } from "../../src/rules/fields.js";
 import { DEMO_CODE, locationCode } from "../../src/rules/locations.js";
 import { createContext } from "../core/operations.js";
+import { keyword, oneLineName } from "./fields.js";
 
-export class BadSeed extends Error {
+class BadSeed extends Error {
   constructor(field, reason) {
     super(`The seed was refused: ${field}: ${reason.replaceAll("_", " ")}.`);
   }
 }
-
-const packageId = v.pipe(
-  v.string(),
-  v.transform((text) => text.normalize("NFKC").trim().toLowerCase()),
-  v.nonEmpty("required"),
-);
 
 const seedSchema = (modules) =>
   v.object({
@@ -24,8 +19,8 @@ const seedSchema = (modules) =>
             locationCode,
             v.notValue(DEMO_CODE, "reserved_for_the_demo"),
           ),
-          name: requiredText(TITLE_LIMIT),
-          enabledPackages: v.optional(v.array(packageId), []),
+          name: oneLineName,
+          enabledPackages: v.optional(v.array(keyword)),
           ...Object.assign({}, ...modules.map(({ seed }) => seed?.entries)),
         },
         unknownOrMissing,
@@ -40,7 +35,9 @@ export function unknownOrMissing(issue) {
 
 function applyLocation(service, location, path) {
   const tenant = service.directory.open(location.code);
-  const { code, name, enabledPackages } = location;
+  const { code, name } = location;
+  const enabledPackages =
+    location.enabledPackages ?? tenant.location()?.enabledPackages;
   tenant.db.upsert("location", {
     code,
     name,

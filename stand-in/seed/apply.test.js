@@ -46,9 +46,42 @@ test("applying a seed again updates instead of adding", async (t) => {
   );
 });
 
+test("what a later seed leaves out stays as it was", async (t) => {
+  const first = location({
+    enabledPackages: ["hr"],
+    departments: [{ id: ID, name: "総務" }],
+    users: [user({ role: "admin", departmentId: ID, active: false })],
+  });
+  const { service } = await standInFor(t, { seed: { locations: [first] } });
+  applySeed(service, { locations: [location()] });
+  const tenant = service.directory.find("test");
+  assert.deepEqual(tenant.location().enabledPackages, ["hr"]);
+  assert.deepEqual(
+    tenant.db.get("SELECT role, departmentId, active FROM users"),
+    { role: "admin", departmentId: ID, active: false },
+  );
+});
+
+test("words and names are read as people type and paste them", async (t) => {
+  const typed = location({
+    name: "見本\r\n\t支店\0",
+    enabledPackages: ["ＨＲ", "hr "],
+    users: [user({ role: " Ａｄｍｉｎ", displayName: "見本\u00a0一" })],
+  });
+  const standIn = await standInFor(t, { seed: { locations: [typed] } });
+  const me = await (await standIn.signIn("test", "staff")).get("/me");
+  assert.deepEqual(
+    [me.location.name, me.location.enabledPackages],
+    ["見本 支店", ["hr"]],
+  );
+  assert.deepEqual([me.user.displayName, me.user.role], ["見本 一", "admin"]);
+});
+
 const BAD = {
   "locations.1.code: reserved": { code: "demo" },
-  "locations.1.users.0.role: invalid": { users: [user({ role: "owner" })] },
+  "locations.1.users.0.role: must be staff or approver or admin": {
+    users: [user({ role: "owner" })],
+  },
   "locations.1.users.0.displayname: unknown field": {
     users: [user({ displayname: "x" })],
   },

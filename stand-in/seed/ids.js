@@ -1,11 +1,8 @@
 import { createHash } from "node:crypto";
 import * as v from "valibot";
+import { keyword } from "./fields.js";
 
-export const seedId = v.pipe(
-  v.string(),
-  v.transform((text) => text.normalize("NFKC").trim().toLowerCase()),
-  v.uuid("not_a_uuid"),
-);
+export const seedId = v.pipe(keyword, v.uuid("not_a_uuid"));
 
 // An entry without an id gets one from what names it, so applying a seed again adds nothing twice.
 export const derivedId = (...names) =>
