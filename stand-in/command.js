@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { readSampleSeed } from "./seed/sample.js";
 import { startStandIn } from "./server.js";
@@ -27,6 +27,17 @@ function readSeed(file) {
       `${file} could not be read as JSON in UTF-8: ${error.message}`,
     );
   }
+}
+
+// The stand-in erases folders of its own making, such as the demo's, so it never moves into one that holds other things.
+function isNewFolder(folder) {
+  const names = existsSync(folder) ? readdirSync(folder) : [];
+  if (names.some((name) => existsSync(join(folder, name, "location.sqlite"))))
+    return false;
+  if (names.every((name) => name.startsWith("."))) return true;
+  throw new Error(
+    `${folder} holds other files. Choose a new or empty folder with --data.`,
+  );
 }
 
 function printAccounts(seed) {
@@ -61,10 +72,7 @@ async function serve(args) {
     : resolve(values.data ?? ".data");
   const sample = readSampleSeed();
   // The sample fills only a new data folder, so that it never undoes what was changed there.
-  const isNew =
-    !dataFolder ||
-    !existsSync(dataFolder) ||
-    readdirSync(dataFolder).length === 0;
+  const isNew = !dataFolder || isNewFolder(dataFolder);
   const seed = values.seed ? readSeed(values.seed) : isNew && sample;
   const standIn = await startStandIn({
     port,

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { existsSync, mkdirSync } from "node:fs";
+import { join } from "node:path";
 import test from "node:test";
 import { apiTools } from "../testing/api.js";
 import { scratchFolder, standInFor } from "../testing/standIn.js";
@@ -45,6 +47,16 @@ test("a task is still there after stopping and starting", async (t) => {
     (await (await second.api.signIn("hajime", "staff")).get("/tasks")).items,
     [task],
   );
+});
+
+test("a folder that holds other things is left alone", async (t) => {
+  const folder = scratchFolder();
+  const theirs = join(folder, "demo", "slides");
+  mkdirSync(theirs, { recursive: true });
+  const run = runCommand(t, "--port", "0", "--data", folder);
+  assert.equal(await run.exited, 1);
+  assert.match(run.output, /holds other files/);
+  assert.ok(existsSync(theirs));
 });
 
 test("what cannot work is refused with the reason", async (t) => {

@@ -123,6 +123,8 @@ export async function startStandIn({
     await app.close();
     throw error;
   }
-  const url = `http://${host.includes(":") ? `[${host}]` : host}:${app.server.address().port}`;
+  // A browser cannot open the address that means "every interface".
+  const name = ["0.0.0.0", "::"].includes(host) ? "localhost" : host;
+  const url = `http://${name.includes(":") ? `[${name}]` : name}:${app.server.address().port}`;
   return { url, apiUrl: `${url}/api`, service, close: () => app.close() };
 }
