@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { findFirebaseFiles } from "./scripts/firebaseFiles.cjs";
+import { dark, light } from "./src/assets/theme/palettes.js";
 
 const { version } = JSON.parse(readFileSync("package.json", "utf8"));
 const APP_ID = process.env.APP_ID ?? "example.businesscloud.client";
@@ -31,7 +32,6 @@ const PERMISSION_TEXTS = {
 
 const NEEDLESS_PERMISSIONS = [
   "READ_EXTERNAL_STORAGE",
-  "WRITE_EXTERNAL_STORAGE",
   "DOWNLOAD_WITHOUT_NOTIFICATION",
   "ACCESS_WIFI_STATE",
   "RECORD_AUDIO",
@@ -45,6 +45,9 @@ export default {
   slug: "business-cloud-client",
   version,
   scheme: "businesscloud",
+  // No screen keeps clear of a notch at its side. An iPad still turns.
+  orientation: "portrait",
+  primaryColor: light.accentText,
   userInterfaceStyle: "automatic",
   icon: `${IMAGES}/icon.png`,
   locales: Object.fromEntries(
@@ -66,7 +69,7 @@ export default {
     adaptiveIcon: {
       foregroundImage: `${IMAGES}/glyph.png`,
       monochromeImage: `${IMAGES}/glyph.png`,
-      backgroundColor: "#F16733",
+      backgroundColor: light.accent,
     },
     blockedPermissions: NEEDLESS_PERMISSIONS.map(
       (name) => `android.permission.${name}`,
@@ -89,14 +92,13 @@ export default {
       {
         image: `${IMAGES}/mark.png`,
         imageWidth: 96,
-        backgroundColor: "#FFFFFF",
-        dark: { backgroundColor: "#1A1F29" },
+        backgroundColor: light.card,
+        dark: { backgroundColor: dark.card },
       },
     ],
-    [
-      "expo-secure-store",
-      { faceIDPermission: false, configureAndroidBackup: false },
-    ],
+    // From Android 12, allowBackup leaves transfers to a new phone on. This plugin's rules keep the app's data out of them.
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["./scripts/withAndroidDetails.cjs", { darkPrimaryColor: dark.accentText }],
     ["expo-localization", { supportedLocales: ["ja", "en"] }],
     [
       "expo-image-picker",

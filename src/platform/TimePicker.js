@@ -2,6 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
 import { Platform, Pressable } from "react-native";
+import { usePalette } from "../assets/theme";
 import { instantAt, japanDate, japanTime } from "../helpers/japanTime";
 
 // Wraps the shown value: a tap opens the system's picker, which works in Japan time.
@@ -15,6 +16,7 @@ export function TimePicker({
   children,
   renderSheet,
 }) {
+  const palette = usePalette();
   const today = japanDate(new Date());
   const picker = {
     mode,
@@ -32,7 +34,10 @@ export function TimePicker({
       role="button"
       aria-label={label}
       aria-valuetext={value ?? undefined}
-      style={style}
+      style={({ pressed }) => [
+        style,
+        pressed && { backgroundColor: palette.pressed },
+      ]}
       onPress={open}
     >
       {children}
@@ -50,6 +55,7 @@ export function TimePicker({
       <DateTimePicker
         {...picker}
         display={mode === "date" ? "inline" : "spinner"}
+        accentColor={palette.accentText}
         locale={language === "ja" ? "ja-JP" : "en-GB"}
       />
     ),
