@@ -1,6 +1,12 @@
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -43,6 +49,15 @@ export function requireNode() {
     );
 }
 
+export const sourcesUnder = (folder) =>
+  readdirSync(join(ROOT, folder), { recursive: true })
+    .map((name) => join(folder, name))
+    .filter(
+      (file) =>
+        !file.endsWith(".test.js") && statSync(join(ROOT, file)).isFile(),
+    )
+    .sort();
+
 // Runs `work` unless it has already run for these files and settings.
 export function whenStale({ stamp, files, settings = "" }, work) {
   const hash = createHash("sha256").update(settings);
@@ -56,14 +71,15 @@ export function whenStale({ stamp, files, settings = "" }, work) {
   writeFileSync(stampFile, state);
 }
 
+const INSTALLATION = {
+  stamp: "node_modules/.installed",
+  files: ["package-lock.json"],
+  settings: process.versions.modules,
+};
+
+export const noteInstalled = () => whenStale(INSTALLATION, () => {});
+
 export function install() {
   requireNode();
-  whenStale(
-    {
-      stamp: "node_modules/.installed",
-      files: ["package-lock.json"],
-      settings: process.versions.modules,
-    },
-    () => npm(["ci", "--include=dev"]),
-  );
+  whenStale(INSTALLATION, () => npm(["ci", "--include=dev"]));
 }

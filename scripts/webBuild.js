@@ -1,15 +1,4 @@
-import { readdirSync, statSync } from "node:fs";
-import { join } from "node:path";
-import { expo, ROOT, whenStale } from "./setUp.js";
-
-const filesUnder = (folder) =>
-  readdirSync(join(ROOT, folder), { recursive: true })
-    .map((name) => join(folder, name))
-    .filter(
-      (file) =>
-        !file.endsWith(".test.js") && statSync(join(ROOT, file)).isFile(),
-    )
-    .sort();
+import { expo, sourcesUnder, whenStale } from "./setUp.js";
 
 const TOP_LEVEL = [
   "index.js",
@@ -25,7 +14,7 @@ export function buildWeb() {
   whenStale(
     {
       stamp: "dist/web/.built",
-      files: [...TOP_LEVEL, ...filesUnder("src"), ...filesUnder("public")],
+      files: [...TOP_LEVEL, ...sourcesUnder("src"), ...sourcesUnder("public")],
     },
     () =>
       expo(["export", "--platform", "web", "--output-dir", "dist/web"], {
