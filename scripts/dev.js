@@ -7,7 +7,7 @@ const { runStandIn } = await import("../stand-in/command.js");
 // A phone reaches the stand-in over the local network, as it reaches the bundler.
 const standIn = process.env.EXPO_PUBLIC_API_URL
   ? null
-  : await runStandIn(["--host", "0.0.0.0"]);
+  : await runStandIn(["--host", "0.0.0.0"], { portIsFixed: true });
 
 spawn(process.execPath, [EXPO_CLI, command, ...options], {
   cwd: ROOT,

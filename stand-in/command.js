@@ -54,7 +54,7 @@ function printAccounts(seed) {
   }
 }
 
-async function serve(args) {
+async function serve(args, { portIsFixed }) {
   const { values } = parseArgs({ args, options: OPTIONS });
   if (values.help) return console.log(USAGE);
   if (values.controls && values.host)
@@ -83,7 +83,7 @@ async function serve(args) {
   }).catch((error) => {
     throw error.code === "EADDRINUSE"
       ? new Error(
-          `Port ${port} is in use. Stop what is using it, or choose another with --port.`,
+          `Port ${port} is in use. Stop what is using it${portIsFixed ? "" : ", or choose another with --port"}.`,
         )
       : error;
   });
@@ -102,8 +102,8 @@ async function serve(args) {
   return standIn;
 }
 
-export const runStandIn = (args) =>
-  serve(args).catch((error) => {
+export const runStandIn = (args, options = {}) =>
+  serve(args, options).catch((error) => {
     console.error(error.message);
     if (error.code?.startsWith("ERR_PARSE_ARGS")) console.error(USAGE);
     process.exit(1);

@@ -1,6 +1,6 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import cors from "@fastify/cors";
 import serveFiles from "@fastify/static";
@@ -55,10 +55,19 @@ function createService(dataFolder) {
   return service;
 }
 
+// The development server is another port of this machine. The sample passwords are public, so other sites stay out.
+const isNearbyPage = ({ headers, hostname }) =>
+  [hostname, "localhost", "127.0.0.1"].includes(
+    URL.parse(headers.origin)?.hostname,
+  );
+
 async function addApi(api, { service, controls }) {
   await api.register(cors, {
-    methods: ["GET", "POST", "PATCH", "DELETE"],
-    exposedHeaders: ["retry-after"],
+    delegator: async (request) => ({
+      origin: isNearbyPage(request),
+      methods: ["GET", "POST", "PATCH", "DELETE"],
+      exposedHeaders: ["retry-after"],
+    }),
   });
   api.addHook(
     "onRequest",
@@ -111,7 +120,9 @@ export async function startStandIn({
     setHeaders: (reply, path) =>
       reply.header(
         "cache-control",
-        /[0-9a-f]{32}/.test(path) ? "max-age=31536000, immutable" : "no-cache",
+        /[0-9a-f]{32}/.test(basename(path))
+          ? "max-age=31536000, immutable"
+          : "no-cache",
       ),
   });
   app.get("/open/*", (request, reply) => reply.sendFile("index.html"));
