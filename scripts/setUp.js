@@ -41,11 +41,14 @@ export const expo = (args, { env, ...options } = {}) =>
     ...options,
   });
 
+// React Native's tools support no earlier release of these lines, and none of 21.
+const OLDEST_MINOR = { 20: 19, 22: 13 };
+
 export function requireNode() {
   const [major, minor] = process.versions.node.split(".").map(Number);
-  if (major < 20 || (major === 20 && minor < 19))
+  if (!(major > 22 || minor >= OLDEST_MINOR[major]))
     stop(
-      `This needs Node.js 20.19 or later, and this is ${process.versions.node}.`,
+      `This needs Node.js 20.19, 22.13 or later, and this is ${process.versions.node}.`,
     );
 }
 
