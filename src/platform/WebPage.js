@@ -1,22 +1,11 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
-import { Platform } from "react-native";
 import { WebView } from "react-native-webview";
-import { originOf, placeOfLink } from "../rules/packages";
-import { webSessions } from "./webSessions";
+import { placeOfLink } from "../rules/packages";
+import { sharesStorage, webSessions } from "./webSessions";
+import { CleaningView } from "./WebStorageCleaner";
 
 // The library's own list matches by prefix and opens what it refuses, so the check is made here instead.
 const EVERY_ORIGIN = ["*"];
-
-const CLEANING_PAGE = `<script>
-  const erase = (name) => new Promise((done) => {
-    const request = indexedDB.deleteDatabase(name);
-    request.onsuccess = request.onerror = done;
-  });
-  localStorage.clear();
-  indexedDB.databases()
-    .then((all) => Promise.all(all.map(({ name }) => erase(name))))
-    .finally(() => ReactNativeWebView.postMessage("clean"));
-</script>`;
 
 // Shows `url` and the rest of its origin in a private session. `ref` has goBack().
 export function WebPage({
@@ -30,7 +19,7 @@ export function WebPage({
 }) {
   const view = useRef(null);
   // Android's incognito leaves an origin's storage in place, where the next location would find it.
-  const [clean, setClean] = useState(Platform.OS !== "android");
+  const [clean, setClean] = useState(!sharesStorage);
   useImperativeHandle(ref, () => ({ goBack: () => view.current?.goBack() }));
   useEffect(() => webSessions.begin(), []);
 
@@ -55,7 +44,6 @@ export function WebPage({
 
   const common = {
     incognito: true,
-    originWhitelist: EVERY_ORIGIN,
     onError: () => onFail(),
     onRenderProcessGone: () => onFail(),
     onContentProcessDidTerminate: () => onFail(),
@@ -64,7 +52,7 @@ export function WebPage({
   return clean ? (
     <WebView
       {...common}
-      key="page"
+      originWhitelist={EVERY_ORIGIN}
       ref={view}
       aria-label={title}
       source={{ uri: url }}
@@ -76,11 +64,6 @@ export function WebPage({
       onHttpError={({ nativeEvent }) => onFail(nativeEvent.statusCode)}
     />
   ) : (
-    <WebView
-      {...common}
-      key="cleaning"
-      source={{ html: CLEANING_PAGE, baseUrl: `${originOf(url)}/` }}
-      onMessage={() => setClean(true)}
-    />
+    <CleaningView {...common} url={url} onClean={() => setClean(true)} />
   );
 }

@@ -1,8 +1,10 @@
-import { act, render, screen } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { Networking, Platform } from "react-native";
 import { commands } from "react-native-webview";
+import { disk } from "./disk";
 import { WebPage } from "./WebPage";
 import { webSessions } from "./webSessions";
+import { WebStorageCleaner } from "./WebStorageCleaner";
 
 const ORIGIN = "https://cloud.example";
 const LAUNCH = `${ORIGIN}/enter?ticket=1`;
@@ -84,4 +86,43 @@ test("cookies go when the page closes, and not from under an open one", async ()
   expect(clearCookies).not.toHaveBeenCalled();
   screen.unmount();
   expect(clearCookies).toHaveBeenCalledTimes(1);
+});
+
+describe("what a page stored", () => {
+  const cleaner = () =>
+    screen.queryByTestId("web-view", { includeHiddenElements: true });
+  const settle = () => act(() => webSessions.clear());
+
+  async function expectCleaning() {
+    if (Platform.OS === "android") {
+      await waitFor(() =>
+        expect(cleaner().props.source.html).toContain("localStorage.clear()"),
+      );
+      act(() => cleaner().props.onMessage());
+    }
+    await settle();
+    expect(cleaner()).toBeNull();
+  }
+
+  beforeEach(async () => {
+    await webSessions.clear();
+    webSessions.cleaned();
+    render(<WebStorageCleaner />);
+  });
+
+  test("is emptied as it closes, and not from under an open one", async () => {
+    const close = webSessions.begin();
+    await settle();
+    expect(cleaner()).toBeNull();
+    close();
+    await expectCleaning();
+  });
+
+  test("is emptied at sign-out, if the app was killed with the page open", async () => {
+    await settle();
+    expect(cleaner()).toBeNull();
+    await disk.setItem("webStorageUsed", "1");
+    await settle();
+    await expectCleaning();
+  });
 });

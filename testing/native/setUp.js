@@ -46,3 +46,6 @@ jest.mock("react-native/Libraries/Modal/Modal", () => {
   }
   return { __esModule: true, default: Modal };
 });
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
