@@ -1,21 +1,25 @@
+const ON_THE_WEB_EN = "Users and departments are set up on the web.";
+
 export const en = {
   title: "Administration",
   only: {
     title: "For administrators only",
     message: "Ask an administrator at this location if you need access.",
   },
-  onTheWeb: "Users and departments are set up on the web.",
   active: "Active",
   inactive: "Inactive",
   members: { one: "1 person", other: "%{count} people" },
   users: {
     one: "User",
     search: "Search users",
-    empty: "Nobody here yet",
+    empty: { title: "Nobody here yet", message: ON_THE_WEB_EN },
     state: "Account",
     waiting: "Applications waiting",
   },
-  departments: { search: "Search departments", empty: "No departments yet" },
+  departments: {
+    search: "Search departments",
+    empty: { title: "No departments yet", message: ON_THE_WEB_EN },
+  },
   waiting: {
     zero: "No applications are waiting on this person.",
     one: "1 application is waiting on this person. It cannot move on while they are inactive.",
@@ -73,24 +77,28 @@ export const en = {
   errors: { own_account: "You cannot deactivate your own account." },
 };
 
+const ON_THE_WEB_JA = "ユーザーと部署の登録はウェブ版で行います。";
+
 export const ja = {
   title: "管理",
   only: {
     title: "管理者専用の画面です",
     message: "必要な場合は、この事業所の管理者にお問い合わせください。",
   },
-  onTheWeb: "ユーザーと部署の登録はウェブ版で行います。",
   active: "有効",
   inactive: "無効",
   members: { one: "1名", other: "%{count}名" },
   users: {
     one: "ユーザー",
     search: "名前・メール・部署で検索",
-    empty: "ユーザーがいません",
+    empty: { title: "ユーザーがいません", message: ON_THE_WEB_JA },
     state: "アカウント",
     waiting: "この方の承認を待つ申請",
   },
-  departments: { search: "部署を検索", empty: "部署はまだありません" },
+  departments: {
+    search: "部署を検索",
+    empty: { title: "部署はまだありません", message: ON_THE_WEB_JA },
+  },
   waiting: {
     zero: "この方の承認を待っている申請はありません。",
     one: "この方の承認を待っている申請が1件あります。無効の間は先へ進みません。",

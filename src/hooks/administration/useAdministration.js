@@ -12,17 +12,19 @@ import { useAsk, useToast } from "../useFeedback";
 import { usePagedList, useRecord } from "../useServerData";
 import { useWrite } from "../useWrite";
 
-function useSearchedList(query, filter) {
+const LIST_QUERIES = {
+  users: userListQuery,
+  departments: departmentListQuery,
+  log: operationListQuery,
+};
+
+export function useAdminList(name, filter) {
   const [q, search] = useState("");
   const list = usePagedList(
-    query(useConnection(), { ...filter, q: q || undefined }),
+    LIST_QUERIES[name](useConnection(), { ...filter, q: q || undefined }),
   );
   return { ...list, search, searching: Boolean(q) };
 }
-
-export const useUserList = (filter) => useSearchedList(userListQuery, filter);
-export const useDepartmentList = () => useSearchedList(departmentListQuery);
-export const useOperationList = () => useSearchedList(operationListQuery);
 
 export function useManagedUser(id) {
   const connection = useConnection();
