@@ -41,7 +41,12 @@ export function usePackagePage(id) {
     let wanted = true;
     launch(connection, id).then(
       (launched) => wanted && update({ url: launched }),
-      ({ code }) => wanted && update({ error: code ?? "unknown" }),
+      ({ code }) => {
+        if (wanted) update({ error: code ?? "unknown" });
+        // Takes the tile away.
+        if (code === "package_disabled")
+          connection.refreshProfile().catch(() => {});
+      },
     );
     return () => void (wanted = false);
   }, [connection, id, wantsLaunch]);
