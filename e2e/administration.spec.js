@@ -1,4 +1,4 @@
-import { expect, test } from "./fixtures.js";
+import { expect, test, YAMATO } from "./fixtures.js";
 
 test("a deactivated user's open app loses access at once and says why", async ({
   phone,
@@ -47,6 +47,24 @@ test("a department leads to its members, and the question counts what waits", as
   await expect(
     phone.text(new RegExp(`${approver.waitingApplications} application`)),
   ).toBeVisible();
+});
+
+test("what one location's toast says does not follow to another", async ({
+  phone,
+}) => {
+  await phone.signIn("yamato", "staff");
+  await phone.addLocation("sakura", "admin");
+  await phone.openFromMore("Users");
+  await phone.press(/^試野 健/);
+  await phone.press("Deactivate");
+  await phone.role("dialog", /^Deactivate/).waitFor();
+  await phone.press("Deactivate");
+  const toast = phone.text("試野 健 has been deactivated.");
+  await toast.waitFor();
+  await phone.press("Back");
+  await phone.press("Back");
+  await phone.switchTo(YAMATO);
+  expect(await toast.count()).toBe(0);
 });
 
 test("administration is hidden from others, also behind a link", async ({

@@ -8,6 +8,7 @@ import {
 } from "react";
 import Toast from "react-native-toast-message";
 import { useT } from "../assets/locales";
+import { VisitContext } from "./useConnection";
 
 export const AskContext = createContext(null);
 
@@ -38,10 +39,10 @@ export function useQuestions() {
   return { ask, question: questions[0] };
 }
 
-let offersAction = false;
+let belongsToVisit = false;
 
-function showToast(text, action) {
-  offersAction = Boolean(action);
+function showToast(inVisit, text, action) {
+  belongsToVisit = inVisit;
   Toast.show({
     type: "message",
     text1: text,
@@ -55,15 +56,16 @@ const SILENT_FAILURES = ["signed_out", "cancelled"];
 // toast(text, action?), and toast.failure(error, module?) to word an error.
 export function useToast() {
   const t = useT();
+  const inVisit = Boolean(useContext(VisitContext));
   return useMemo(() => {
     const failure = (error, module) =>
       !SILENT_FAILURES.includes(error.code) &&
-      showToast(t.error(error.code, { module }));
-    return Object.assign((text, action) => showToast(text, action), {
+      showToast(inVisit, t.error(error.code, { module }));
+    return Object.assign((text, action) => showToast(inVisit, text, action), {
       failure,
     });
-  }, [t]);
+  }, [t, inVisit]);
 }
 
-// A toast's action belongs to the location that raised it, so it leaves with that location.
-export const hideUndo = () => offersAction && Toast.hide();
+// A toast's words and action belong to the location that raised it, so it leaves with that location.
+export const hideUndo = () => belongsToVisit && Toast.hide();
