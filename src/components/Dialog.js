@@ -1,12 +1,10 @@
 import { ScrollView, View } from "react-native";
 import { useT } from "../assets/locales";
-import { radius, space, textScale, themed } from "../assets/theme";
+import { radius, space, themed } from "../assets/theme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { Tile } from "./Tile";
-
-const NARROWEST_BUTTON = 110;
 
 export function Dialog({
   visible,
@@ -24,53 +22,58 @@ export function Dialog({
 }) {
   const styles = useStyles();
   const t = useT();
-  const button = [styles.button, { flexBasis: NARROWEST_BUTTON * textScale() }];
   return (
     <Overlay
       {...{ visible, onClose, onGone }}
       label={title}
       style={styles.centre}
     >
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={styles.words}>
-          <Tile
-            round
-            size={56}
-            tone={danger ? "danger" : "soft"}
-            icon={
-              icon ?? (danger ? "alert-circle-outline" : "help-circle-outline")
-            }
-          />
-          <Text type="header" center role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {message ? (
-            <Text center color="secondary">
-              {message}
+      <View style={styles.dialog}>
+        <ScrollView
+          tabIndex={0}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={styles.words}>
+            <Tile
+              round
+              size={56}
+              tone={danger ? "danger" : "soft"}
+              icon={
+                icon ??
+                (danger ? "alert-circle-outline" : "help-circle-outline")
+              }
+            />
+            <Text type="header" center role="heading" aria-level={2}>
+              {title}
             </Text>
-          ) : null}
-        </View>
-        {children}
+            {message ? (
+              <Text center color="secondary">
+                {message}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+        </ScrollView>
         <View style={styles.buttons}>
           <Button
+            inBar
             kind="secondary"
             title={cancel ?? t("common.cancel")}
             onPress={onClose}
-            style={button}
+            style={styles.button}
           />
           <Button
+            inBar
             kind={danger ? "danger" : "primary"}
             title={action ?? t("common.confirm")}
             busy={busy}
             onPress={onConfirm}
-            style={button}
+            style={styles.button}
           />
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -81,13 +84,30 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.section,
     paddingVertical: space.large,
   },
+  scroller: { flexGrow: 0 },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: "hidden",
     borderRadius: radius.dialog,
     backgroundColor: palette.card,
   },
-  content: { padding: space.section, gap: space.gutter },
+  content: {
+    padding: space.section,
+    paddingBottom: space.small,
+    gap: space.gutter,
+  },
   words: { alignItems: "center", gap: space.small },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.small },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.small,
+    padding: space.section,
+    paddingTop: space.small,
+  },
+  button: {
+    flexGrow: 1,
+    minWidth: "48%",
+    maxWidth: "100%",
+    paddingHorizontal: space.small,
+  },
 }));

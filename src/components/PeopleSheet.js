@@ -107,6 +107,7 @@ export function PeoplePicker({
             renderFooter(chosen)
           ) : (
             <Button
+              inBar
               title={t("common.people.doneWith", { count: chosen.length })}
               onPress={() => onChoose(chosen)}
             />
