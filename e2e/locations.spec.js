@@ -131,7 +131,9 @@ test("signing out with unsent work says how much, and works offline", async ({
   await expect(phone.text("Counts unavailable")).toHaveCount(0);
   await phone.press("Back");
   await phone.openFromMore("Sign out");
-  await expect(phone.text(/^2 messages, changes or drafts/)).toBeVisible();
+  await expect(
+    phone.text(/^2 messages, files, changes or drafts/),
+  ).toBeVisible();
   await phone.press("Sign out");
   await expect(phone.button("Sign in")).toBeVisible();
   expect(await storedOn(phone)).not.toContain("未送信になる用件");

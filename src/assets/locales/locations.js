@@ -34,9 +34,9 @@ export const en = {
       "Its data is removed from this device. Your other locations stay signed in.",
   },
   unsentWork: {
-    one: "1 message, change or draft has not been sent. It will be discarded.",
+    one: "1 message, file, change or draft has not been sent. It will be discarded.",
     other:
-      "%{count} messages, changes or drafts have not been sent. They will be discarded.",
+      "%{count} messages, files, changes or drafts have not been sent. They will be discarded.",
   },
   someoneElse: {
     title: "Discard the previous user's unsent work?",
@@ -111,7 +111,7 @@ export const ja = {
   unsentWork: "未送信の内容が%{count}件あります。続けると破棄されます。",
   someoneElse: {
     title: "前のユーザーの未送信の内容を破棄しますか？",
-    action: "破棄してログイン",
+    action: "破棄する",
   },
   newLink: {
     title: "事業所「%{code}」を追加しますか？",

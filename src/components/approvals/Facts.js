@@ -1,16 +1,17 @@
 import { View } from "react-native";
-import { space, themed } from "../../assets/theme";
+import { hasLargeText, space, themed } from "../../assets/theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 
-// Labels beside their values. Each fact is {label, text, icon?, lines?}.
+// Labels beside their values, or above them at large text. Each fact is {label, text, icon?, lines?}.
 export function Facts({ facts, lines: eachLines, style }) {
   const styles = useStyles();
+  const beside = !hasLargeText();
   return (
     <View style={[styles.facts, style]}>
       {facts.map(({ icon, label, text, lines = eachLines }, index) => (
-        <View key={index} style={styles.fact}>
-          <View style={styles.name}>
+        <View key={index} style={beside && styles.fact}>
+          <View style={[styles.name, beside && styles.column]}>
             {icon && <Icon name={icon} size={15} color="accent" />}
             <Text
               type="meta"
@@ -21,7 +22,7 @@ export function Facts({ facts, lines: eachLines, style }) {
               {label}
             </Text>
           </View>
-          <Text numberOfLines={lines} style={styles.value}>
+          <Text numberOfLines={lines} style={beside && styles.value}>
             {text}
           </Text>
         </View>
@@ -33,7 +34,8 @@ export function Facts({ facts, lines: eachLines, style }) {
 const useStyles = themed(() => ({
   facts: { gap: space.tiny },
   fact: { flexDirection: "row", alignItems: "center", gap: space.small },
-  name: { width: "36%", flexDirection: "row", alignItems: "center", gap: 6 },
+  name: { flexDirection: "row", alignItems: "center", gap: 6 },
+  column: { minWidth: "36%", maxWidth: "50%" },
   label: { flexShrink: 1 },
   value: { flex: 1 },
 }));

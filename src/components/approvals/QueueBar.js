@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, space } from "../../assets/theme";
 import { Button } from "../Button";
 import { Text } from "../Text";
 
@@ -8,10 +8,16 @@ export function QueueBar({ others, onSkip }) {
   const t = useT();
   return (
     <View style={styles.bar}>
-      <Text type="label" color="secondary" style={styles.count}>
+      <Text
+        type="label"
+        color="secondary"
+        maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+        style={styles.count}
+      >
         {t("approvals.othersWaiting", { count: others })}
       </Text>
       <Button
+        inBar
         kind="link"
         icon="play-skip-forward-outline"
         title={t("approvals.skip")}

@@ -1,7 +1,7 @@
 import { Image, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../../assets/locales";
-import { size, space, themed } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, size, space, themed } from "../../assets/theme";
 import { KeyboardAwareScrollView } from "../../platform/keyboard";
 import { Text } from "../Text";
 
@@ -35,10 +35,11 @@ export function Entrance({ title, subtitle, children }) {
           center
           role="heading"
           aria-level={1}
+          maxFontSizeMultiplier={LARGEST_BAR_TEXT}
         >
           {title ?? t("common.appName")}
         </Text>
-        <Text color="secondary" center>
+        <Text color="secondary" center maxFontSizeMultiplier={LARGEST_BAR_TEXT}>
           {subtitle}
         </Text>
       </View>

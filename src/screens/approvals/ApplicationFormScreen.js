@@ -115,15 +115,17 @@ function Form({ type, draft, onEdit, navigation }) {
       actions={draft.id && <DeleteDraft id={draft.id} onDeleted={showMine} />}
       footer={
         <>
-          <Notice text={wording(t, form.failure)} />
+          <Notice inBar text={wording(t, form.failure)} />
           <ButtonPair>
             <Button
+              inBar
               kind="secondary"
               title={t("approvals.saveDraft")}
               busy={form.busy === "save"}
               onPress={() => send(false)}
             />
             <Button
+              inBar
               title={t("approvals.submit")}
               busy={form.busy === "submit"}
               onPress={() => send(true)}

@@ -71,7 +71,7 @@ function useButtons(application, decision, navigation) {
   ]
     .filter(([action]) => may(action, me, application))
     .map(([, title, props]) => (
-      <Button key={title} title={t(title)} {...props} />
+      <Button inBar key={title} title={t(title)} {...props} />
     ));
 }
 
