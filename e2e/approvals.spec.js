@@ -4,33 +4,10 @@ import {
   TAXI,
   withOneApproverTwice,
 } from "../testing/applications.js";
+import { approvalsOf, startExpenses } from "./approvalSteps.js";
 import { expect, SAKURA, test } from "./fixtures.js";
 
 const EXPENSE_CARD = /^経費精算.*タクシー代/;
-
-async function approvalsOf(phone, who) {
-  await phone.signIn("sakura", who);
-  await phone.tab("Approvals").click();
-  return phone;
-}
-
-async function startExpenses(phone) {
-  await phone.press("New application");
-  await phone.press(/^経費精算.*→/);
-}
-
-async function attachReceipt(phone) {
-  await phone.press("Attach: 領収書");
-  const chooser = phone.page.waitForEvent("filechooser");
-  await phone.press("Choose file");
-  await (
-    await chooser
-  ).setFiles({
-    name: "領収書.pdf",
-    mimeType: "application/pdf",
-    buffer: Buffer.from("%PDF"),
-  });
-}
 
 async function waitingFor(phone, standIn) {
   const staff = await standIn.signIn("sakura", "staff");
@@ -122,37 +99,6 @@ test("acceptance 6: a withdrawal removes Approve and Reject, and keeps a half-wr
   await expect(phone.role("tab", "Approvals")).toBeVisible();
 });
 
-test("a form shows errors on submit only, survives a restart, and takes 0 and an attachment", async ({
-  phone,
-  standIn,
-}) => {
-  await startExpenses(await approvalsOf(phone, "staff"));
-  await phone.field("金額").fill("1万");
-  await expect(phone.text(/^Enter a number/)).toHaveCount(0);
-  await phone.press("Submit");
-  await expect(phone.text(/^Enter a number/)).toBeVisible();
-  await expect(phone.text("This is required.")).toBeVisible();
-  await phone.field("内容").fill("タクシー代");
-  await phone.press("Back");
-
-  await phone.restart();
-  await phone.tab("Approvals").click();
-  await phone.tab("My applications").click();
-  await phone.press(/^経費精算.*Not saved yet/);
-  await expect(phone.field("金額")).toHaveValue("1万");
-  await attachReceipt(phone);
-  await expect(phone.button(/^(PDF )?領収書\.pdf/)).toBeVisible();
-  await phone.press("Save draft");
-
-  await phone.press(/^経費精算.*Draft.*1万/);
-  await phone.field("金額").fill("0");
-  await phone.press("Submit");
-  await expect(phone.button(/^経費精算.*Pending.* 0円.*1 file/)).toBeVisible();
-  await expect(phone.text("Not saved yet")).toHaveCount(0);
-  const staff = await standIn.signIn("sakura", "staff");
-  expect((await staff.get("/applications")).items).toHaveLength(1);
-});
-
 test("offline, an application that was only listed can be read and nothing is queued", async ({
   phone,
   standIn,
@@ -237,30 +183,6 @@ test("a queue says how many are left, and what is skipped comes round last", asy
     await expect(phone.page.getByRole("dialog")).toHaveCount(0);
   }
   await expect(phone.button(/^(Approve|Skip)$/)).toHaveCount(0);
-});
-
-test("a form that holds only a file is listed as unsaved, and its refused file is not passed on", async ({
-  phone,
-  standIn,
-}) => {
-  await startExpenses(await approvalsOf(phone, "staff"));
-  await standIn.control("faults", {
-    method: "POST",
-    path: "/files",
-    status: 422,
-  });
-  await attachReceipt(phone);
-  await expect
-    .poll(() => standIn.requests("/files"))
-    .toContainEqual(expect.objectContaining({ method: "POST" }));
-  await phone.press("Back");
-  await phone.press(/^経費精算.*Not saved yet/);
-  await expect(phone.text(/領収書\.pdf/)).toBeVisible();
-  await phone.press("Save draft");
-  await expect(phone.button(/^経費精算.*Draft/)).toBeVisible();
-  await startExpenses(phone);
-  await expect(phone.field("金額")).toBeVisible();
-  await expect(phone.text(/領収書\.pdf/)).toHaveCount(0);
 });
 
 test.describe("when one person holds two steps", () => {
