@@ -1,22 +1,19 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { space } from "../../assets/theme";
+import { Pressable, StyleSheet, View } from "react-native";
+import { space, textScale, usePalette } from "../../assets/theme";
 import { formatCount } from "../../helpers/format";
 import { Card } from "../Card";
-import { Tappable } from "../Tappable";
 import { Text } from "../Text";
 import { Tile } from "../Tile";
 
 const NARROWEST_PAIR = 138;
 
+// The button lies over the face, since its name is fuller than the words that fit.
 function Figure({ name, title, count, icon, tone, onPress }) {
+  const { card } = usePalette();
   const known = count !== undefined;
   return (
     <Card style={styles.card}>
-      <Tappable
-        label={known ? `${name} ${count}` : name}
-        onPress={onPress}
-        style={styles.figure}
-      >
+      <View aria-hidden style={styles.figure}>
         <Tile icon={icon} tone={tone} size={32} />
         <Text type="large" color={count ? "text" : "secondary"}>
           {known ? formatCount(count) : "–"}
@@ -24,14 +21,23 @@ function Figure({ name, title, count, icon, tone, onPress }) {
         <Text type="tiny" color="secondary" center style={styles.title}>
           {title}
         </Text>
-      </Tappable>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={known ? `${name} ${count}` : name}
+        onPress={onPress}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          pressed && { backgroundColor: card, opacity: 0.45 },
+        ]}
+      />
     </Card>
   );
 }
 
 // Four across, or two by two with large text.
 export function Figures({ figures }) {
-  const flexBasis = NARROWEST_PAIR * useWindowDimensions().fontScale;
+  const flexBasis = NARROWEST_PAIR * textScale();
   return (
     <View style={styles.figures}>
       {[figures.slice(0, 2), figures.slice(2)].map((pair) => (

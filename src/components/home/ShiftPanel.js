@@ -39,7 +39,7 @@ export function ShiftPanel({ shift, underWay, now, today, onPress }) {
         color="onFill"
       />
       <View style={styles.words}>
-        <Text type="meta" color="onFill" numberOfLines={2}>
+        <Text type="meta" color="onFill" numberOfLines={4}>
           {caption.filter(Boolean).join(" · ")}
         </Text>
         <Text type="section" color="onFill">

@@ -9,10 +9,6 @@ import { Tile } from "../Tile";
 // `date` is the day that the list is about: an event within it shows only its hours.
 export function EventRow({ event, date, tone, badge, onOpen }) {
   const t = useT();
-  const details = [
-    formatEventTime(event, t.language, { shownDay: date }),
-    event.place,
-  ].filter(Boolean);
   return (
     <Row
       title={event.title}
@@ -26,17 +22,19 @@ export function EventRow({ event, date, tone, badge, onOpen }) {
     >
       <Wrap style={styles.details}>
         {badge && <Pill tone={tone} text={badge} />}
-        {details.map((text, index) => (
+        <Text type="meta" color="secondary" style={styles.detail}>
+          {formatEventTime(event, t.language, { shownDay: date })}
+        </Text>
+        {event.place ? (
           <Text
-            key={index}
             type="meta"
             color="secondary"
             numberOfLines={2}
             style={styles.detail}
           >
-            {text}
+            {event.place}
           </Text>
-        ))}
+        ) : null}
       </Wrap>
     </Row>
   );

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { size, space } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, size, space } from "../../assets/theme";
 import { calendarDay } from "../../helpers/japanTime";
 import { Button, IconButton } from "../Button";
 import { Icon } from "../Icon";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
-import { LARGEST_GRID_TEXT } from "./gridMetrics";
 
 // Names the month of `date`, and steps by `unit`: "day", "week" or "month".
 export function Stepper({ date, unit, home, onStep, onHome, onChoose }) {
@@ -16,7 +15,7 @@ export function Stepper({ date, unit, home, onStep, onHome, onChoose }) {
     <Text
       type="header"
       aria-live="polite"
-      maxFontSizeMultiplier={LARGEST_GRID_TEXT}
+      maxFontSizeMultiplier={LARGEST_BAR_TEXT}
       style={styles.month}
     >
       {month}
@@ -43,7 +42,13 @@ export function Stepper({ date, unit, home, onStep, onHome, onChoose }) {
           label={t(`schedule.previous.${unit}`)}
           onPress={() => onStep(-1)}
         />
-        <Button kind="link" title={home} onPress={onHome} />
+        <Button
+          kind="link"
+          inBar
+          title={home}
+          onPress={onHome}
+          style={styles.home}
+        />
         <IconButton
           icon="chevron-forward"
           color="secondary"
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     maxWidth: "100%",
   },
+  home: { minWidth: size.target, paddingHorizontal: 0 },
   month: { flexShrink: 1 },
   steps: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
 });

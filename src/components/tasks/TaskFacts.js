@@ -42,7 +42,7 @@ export function TaskFacts({ task, today, assignee, creator }) {
             : t("tasks.noDueDate")
         }
         subtitle={t("tasks.fields.dueDate")}
-        trailing={<TimeLeft task={task} today={today} />}
+        value={<TimeLeft task={task} today={today} />}
       />
       <Row
         leading={<Avatar person={assignee} />}

@@ -160,5 +160,5 @@ const styles = StyleSheet.create({
   facts: { gap: space.medium },
   fact: { flexDirection: "row", gap: space.small, alignItems: "center" },
   factText: { flex: 1 },
-  action: { flexGrow: 1, flexBasis: 136 },
+  action: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
 });

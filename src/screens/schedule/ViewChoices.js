@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, space, textScale } from "../../assets/theme";
 import { Segments } from "../../components/Segments";
 import { useScheduleChoices } from "../../hooks/schedule/useCalendar";
 
@@ -9,8 +9,10 @@ const VIEWS_WIDTH = 112;
 const SCOPES_WIDTH = 168;
 
 function Choice({ name, values, width, ...segments }) {
-  const { fontScale } = useWindowDimensions();
   const t = useT();
+  // The Japanese words fit one row at any size, and a second row is taken from the grid.
+  const scale =
+    t.language === "ja" ? 1 : Math.min(textScale(), LARGEST_BAR_TEXT);
   return (
     <Segments
       role="radio"
@@ -19,7 +21,7 @@ function Choice({ name, values, width, ...segments }) {
         value,
         title: t(`schedule.${name}.${value}`),
       }))}
-      style={[styles.choice, { flexBasis: width * fontScale }]}
+      style={[styles.choice, { flexBasis: width * scale }]}
       {...segments}
     />
   );

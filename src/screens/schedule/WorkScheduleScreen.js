@@ -105,6 +105,11 @@ export function WorkScheduleScreen() {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", padding: space.medium },
-  figure: { flex: 1, alignItems: "center" },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.small,
+    padding: space.medium,
+  },
+  figure: { flexGrow: 1, minWidth: "28%", alignItems: "center" },
 });
