@@ -10,6 +10,9 @@ import { EmptyState, FailedState, Skeleton } from "./States";
 
 const ROOM_FOR_BUTTON = 80;
 const FROM_THE_TOP = { disabled: true };
+// FlashList otherwise lays a screen out two rows at a time.
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 250;
 const keyOf = ({ id }) => id;
 const CardGap = () => <View style={styles.gap} />;
 
@@ -70,6 +73,8 @@ export function PagedList({
       <FlashList
         data={items}
         keyExtractor={keyOf}
+        overrideProps={A_SCREEN_AT_ONCE}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={FROM_THE_TOP}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../assets/locales";
-import { radius, space, themed } from "../assets/theme";
+import { LARGEST_BAR_TEXT, radius, space, themed } from "../assets/theme";
 import { IconButton } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
@@ -69,6 +69,7 @@ function Handle() {
           role="heading"
           aria-level={2}
           numberOfLines={2}
+          maxFontSizeMultiplier={LARGEST_BAR_TEXT}
           style={styles.title}
         >
           {title}

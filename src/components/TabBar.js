@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themed } from "../assets/theme";
+import { formatCount } from "../helpers/format";
 import { CountBadge } from "./CountBadge";
 import { Icon } from "./Icon";
 import { SlidingThumb } from "./SlidingThumb";
@@ -26,7 +27,7 @@ export function TabBar({ tabs, index, onPress }) {
               key={icon}
               role="tab"
               aria-selected={active}
-              label={count ? `${title} ${count}` : title}
+              label={count ? `${shortTitle} ${formatCount(count)}` : shortTitle}
               onPress={() => onPress(position)}
               style={styles.tab}
             >
@@ -41,7 +42,6 @@ export function TabBar({ tabs, index, onPress }) {
                 {...ink}
                 numberOfLines={1}
                 allowFontScaling={false}
-                dataSet={{ fixedSize: true }}
               >
                 {shortTitle}
               </Text>

@@ -5,6 +5,7 @@ import {
   japanDate,
   weekdayOf,
 } from "./japanTime.js";
+import { remembered } from "./remembered.js";
 
 const WEEKDAYS = {
   ja: [..."日月火水木金土"],
@@ -35,10 +36,11 @@ const NEARBY_DAYS = {
 
 export const weekdayName = (weekday, language) => WEEKDAYS[language][weekday];
 
-export const formatDay = (date, language, style = "compact") =>
+export const formatDay = remembered((date, language, style = "compact") =>
   calendarDay(date)
     .format(DAY_PATTERNS[language][style])
-    .replace("@", weekdayName(weekdayOf(date), language));
+    .replace("@", weekdayName(weekdayOf(date), language)),
+);
 
 export const formatNearbyDay = (date, language, today) =>
   NEARBY_DAYS[language][daysBetween(today, date)] ??
@@ -48,7 +50,9 @@ export const formatNearbyDay = (date, language, today) =>
     date.slice(0, 4) === today.slice(0, 4) ? "compact" : "numeric",
   );
 
-export const formatTime = (instant) => inJapan(instant).format("H:mm");
+export const formatTime = remembered((instant) =>
+  inJapan(instant).format("H:mm"),
+);
 
 export const formatMoment = (instant, language, today) =>
   `${formatNearbyDay(japanDate(instant), language, today)} ${formatTime(instant)}`;

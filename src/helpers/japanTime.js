@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
+import { remembered } from "./remembered.js";
 
 dayjs.extend(utc);
 
@@ -15,7 +16,7 @@ export const inJapan = (instant) =>
   dayjs.utc(instant).add(JAPAN_OFFSET_HOURS, "hour");
 export const calendarDay = (date) => dayjs.utc(date);
 
-export const japanDate = (instant) => inJapan(instant).format(DATE);
+export const japanDate = remembered((instant) => inJapan(instant).format(DATE));
 export const japanTime = (instant) => inJapan(instant).format("HH:mm");
 
 export function minutesOfDay(time) {
@@ -23,18 +24,21 @@ export function minutesOfDay(time) {
   return hours * 60 + minutes;
 }
 
-export const instantAt = (date, time = "00:00") =>
+export const instantAt = remembered((date, time = "00:00") =>
   calendarDay(date)
     .add(minutesOfDay(time) - JAPAN_OFFSET_HOURS * 60, "minute")
-    .toISOString();
+    .toISOString(),
+);
 
-export const addDays = (date, days) =>
-  calendarDay(date).add(days, "day").format(DATE);
+export const addDays = remembered((date, days) =>
+  calendarDay(date).add(days, "day").format(DATE),
+);
 export const addMonths = (date, months) =>
   calendarDay(date).add(months, "month").format(DATE);
-export const daysBetween = (from, to) =>
-  calendarDay(to).diff(calendarDay(from), "day");
-export const weekdayOf = (date) => calendarDay(date).day();
+export const daysBetween = remembered((from, to) =>
+  calendarDay(to).diff(calendarDay(from), "day"),
+);
+export const weekdayOf = remembered((date) => calendarDay(date).day());
 export const startOfMonth = (date) => `${date.slice(0, 7)}-01`;
 export const startOfWeek = (date, firstWeekday = 1) =>
   addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));

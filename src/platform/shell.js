@@ -13,6 +13,7 @@ const fontFamilies = Platform.select({
 export const fonts = {
   regular: { fontFamily: fontFamilies.regular },
   bold: { fontFamily: fontFamilies.bold },
+  icons: { fontFamily: "Ionicons" },
 };
 
 export const deviceLanguages = () =>

@@ -3,10 +3,20 @@ const FAMILY = '"BIZ UDPGothic", system-ui, sans-serif';
 export const fonts = {
   regular: { fontFamily: FAMILY },
   bold: { fontFamily: FAMILY, fontWeight: "700" },
+  icons: { fontFamily: "Ionicons" },
 };
 
 export const deviceLanguages = () =>
   navigator.languages.map((tag) => tag.split("-")[0]);
+
+const addFont = (family, url, descriptors) =>
+  document.fonts.add(new FontFace(family, `url("${url}")`, descriptors));
+
+addFont(
+  "Ionicons",
+  require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf"),
+  { display: "block" },
+);
 
 // Each weight is 4.5 MB, so the first screen is drawn without waiting for them.
 export function revealApp() {
@@ -14,14 +24,8 @@ export function revealApp() {
     400: require("@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf"),
     700: require("@expo-google-fonts/biz-udpgothic/700Bold/BIZUDPGothic_700Bold.ttf"),
   };
-  for (const [weight, url] of Object.entries(weights)) {
-    document.fonts.add(
-      new FontFace("BIZ UDPGothic", `url("${url}")`, {
-        weight,
-        display: "swap",
-      }),
-    );
-  }
+  for (const [weight, url] of Object.entries(weights))
+    addFont("BIZ UDPGothic", url, { weight, display: "swap" });
 }
 
 export function dressSystem({ language, dark }) {

@@ -5,7 +5,9 @@ import { translations } from "./translations";
 const PLACEHOLDER = /%\{(\w+)\}/g;
 
 function translatorFor(language) {
-  const i18n = new I18n(translations, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would copy every string of both languages during the launch.
+  i18n.translations = translations;
   // One pass, so that a user's own "%{name}" or "$&" stays text.
   i18n.interpolate = (self, message, values) =>
     message.replace(PLACEHOLDER, (whole, name) => show(values[name]));
