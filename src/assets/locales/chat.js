@@ -1,6 +1,6 @@
 export const en = {
   title: "Chat",
-  searchRooms: "Search rooms and people",
+  searchRooms: "Room or person",
   empty: {
     title: "No chats yet",
     message: "Start one with a colleague or a whole team.",

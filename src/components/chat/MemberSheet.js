@@ -25,9 +25,11 @@ export function MemberSheet({
         <>
           {renderExtra?.(ids)}
           <Notice
+            inBar
             text={write.problem && t.error(write.problem, { module: "chat" })}
           />
           <Button
+            inBar
             title={actionFor(ids.length)}
             disabled={ids.length === 0}
             busy={write.busy}

@@ -213,7 +213,7 @@ const useStyles = themed((palette) => ({
   dividerText: { flexShrink: 1 },
   rule: { flex: 1, height: 1, opacity: 0.6 },
   unread: { marginBottom: space.medium },
-  gap: { marginTop: space.gutter },
+  gap: { marginTop: space.gutter, marginBottom: space.small },
   name: { marginLeft: AVATAR_SIZE + 2 * GAP, marginBottom: 2 },
   line: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
   ownLine: { justifyContent: "flex-end" },

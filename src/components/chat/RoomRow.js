@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { identityTone, space } from "../../assets/theme";
+import { hasLargeText, identityTone, space } from "../../assets/theme";
 import { formatRecency } from "../../helpers/format";
 import { steadyNumber } from "../../helpers/names";
 import { Card } from "../Card";
@@ -39,13 +39,19 @@ export const RoomRow = memo(function RoomRow({
   const flag =
     state && t(state === "draft" ? "chat.draft" : `chat.states.${state}`);
   const unread = unreadCount > 0;
+  const large = hasLargeText();
+  const lines = large ? 2 : 1;
   return (
     <Card>
       <Tappable onPress={() => onOpen(id)} style={styles.row}>
         <RoomAvatar {...{ id, partner }} size={46} />
         <View style={styles.words}>
-          <View style={styles.line}>
-            <Text type="section" numberOfLines={1} style={styles.title}>
+          <View style={[styles.line, large && styles.wrapped]}>
+            <Text
+              type="section"
+              numberOfLines={lines}
+              style={large ? styles.wholeLine : styles.title}
+            >
               {title}
             </Text>
             {memberCount > 2 && (
@@ -58,7 +64,7 @@ export const RoomRow = memo(function RoomRow({
           <View style={styles.line}>
             <Text
               color={unread ? "text" : "secondary"}
-              numberOfLines={1}
+              numberOfLines={lines}
               style={styles.preview}
             >
               {flag && (
@@ -96,6 +102,8 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   line: { flexDirection: "row", alignItems: "center", gap: space.tiny },
   title: { flexShrink: 1 },
+  wrapped: { flexWrap: "wrap" },
+  wholeLine: { width: "100%" },
   time: { flexShrink: 0, marginLeft: "auto", paddingLeft: space.tiny },
   preview: { flex: 1 },
 });

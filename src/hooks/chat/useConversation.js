@@ -160,7 +160,9 @@ export function useConversation(roomId, room, atLatest) {
     ...useOlderPages(roomId),
     rows,
     unreadLine,
-    hasOlder: timeline.hasOlder || (isBehind && !continuousEnd),
+    // The list already tells that a room is empty, so a new one opens without a wait.
+    hasOlder:
+      room?.lastMessage !== null && (timeline.hasOlder || !continuousEnd),
     error,
     refresh: refetch,
   };
