@@ -13,7 +13,7 @@ export const PLACE_LIMIT = 200;
 export const ATTENDEE_LIMIT = 500;
 
 // Outside these years an instant no longer sorts as text, or has no four-digit day in Japan.
-export const eventInstant = v.pipe(
+const eventInstant = v.pipe(
   instant,
   v.check((text) => text >= "1900" && text < "9999", "invalid_date"),
 );
