@@ -13,7 +13,7 @@ import { isAdmin } from "./people.js";
 export const FILE_LIMIT = 50 * 1024 * 1024;
 export const PHOTO_EDGE = 2560;
 export const PHOTO_QUALITY = 0.82;
-export const FILE_PURPOSES = ["drive", "chat", "application"];
+const FILE_PURPOSES = ["drive", "chat", "application"];
 export const FILE_SORTS = ["name", "newest", "largest"];
 export const UNKNOWN_MIME = "application/octet-stream";
 
@@ -31,7 +31,7 @@ export const typedName = v.pipe(
   withinLimit,
 );
 
-export const pickedName = v.pipe(
+const pickedName = v.pipe(
   v.string("required"),
   v.transform(safeName),
   v.nonEmpty("required"),

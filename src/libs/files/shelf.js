@@ -1,7 +1,7 @@
 import { createTurns } from "../../helpers/inTurn.js";
 
 export const SHELF_BYTES = 200 * 1024 * 1024;
-export const SHELF_FILES = 1000;
+const SHELF_FILES = 1000;
 const INDEX = "downloads";
 
 // A location's downloaded files. The index lists [id, size], least recently used first.
