@@ -141,7 +141,7 @@ export const ja = {
       photos: "写真を選ぶ",
       file: "ファイルを選ぶ",
     },
-    unsent: "未送信のファイル %{count}件",
+    unsent: "未送信 %{count}件",
     preparing: "準備中…",
     waiting: "待機中",
     cutOff: "通信が切れました",

@@ -1,11 +1,16 @@
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { radius, size, space, themed } from "../../assets/theme";
+import {
+  LARGEST_BAR_TEXT,
+  radius,
+  size,
+  space,
+  themed,
+} from "../../assets/theme";
 import { formatSize } from "../../helpers/fileNames";
 import { isImage } from "../../rules/files";
 import { Button, IconButton } from "../Button";
 import { Card } from "../Card";
-import { Row } from "../Row";
 import { Text } from "../Text";
 import { FileTile } from "./FileTile";
 import { LocalImage } from "./LocalImage";
@@ -15,6 +20,7 @@ import { percentOf, ProgressBar } from "./ProgressBar";
 const TALLEST = 184;
 // A small phone must keep room for the keyboard and what is being answered.
 const SHARE_OF_SCREEN = 0.22;
+const IN_BAR = { maxFontSizeMultiplier: LARGEST_BAR_TEXT };
 
 function statusOf({ state, progress, error, size: bytes, uri }, online, t) {
   if (!online && state !== "refused" && state !== "sending")
@@ -34,48 +40,43 @@ function UploadRow({ item, online, onRetry, onCancel }) {
   const { key, name, state } = item;
   const isMoving = ["waiting", "sending"].includes(state);
   return (
-    <Row
-      lines={1}
-      title={name}
-      leading={
-        isImage(item) && item.uri ? (
-          <LocalImage uri={item.uri} style={styles.thumbnail} />
-        ) : (
-          <FileTile name={name} />
-        )
-      }
-      after={
-        <>
-          {state === "failed" && (
-            <IconButton
-              icon="refresh"
-              color="accentText"
-              label={t("files.transfers.retry", { name })}
-              onPress={() => onRetry(key)}
-            />
-          )}
-          <IconButton
-            icon="close"
-            color="secondary"
-            label={t(`files.transfers.${isMoving ? "cancel" : "remove"}`, {
-              name,
-            })}
-            onPress={() => onCancel(key)}
-          />
-        </>
-      }
-    >
-      <Text
-        type="meta"
-        color={item.error ? "danger" : "secondary"}
-        aria-live={item.error ? "polite" : undefined}
-      >
-        {statusOf(item, online, t)}
-      </Text>
-      {state === "sending" && (
-        <ProgressBar progress={item.progress} label={name} />
+    <View style={styles.row}>
+      {isImage(item) && item.uri ? (
+        <LocalImage uri={item.uri} style={styles.thumbnail} />
+      ) : (
+        <FileTile name={name} />
       )}
-    </Row>
+      <View style={styles.words}>
+        <Text {...IN_BAR} numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </Text>
+        <Text
+          {...IN_BAR}
+          type="meta"
+          color={item.error ? "danger" : "secondary"}
+          aria-live={item.error ? "polite" : undefined}
+        >
+          {statusOf(item, online, t)}
+        </Text>
+        {state === "sending" && (
+          <ProgressBar progress={item.progress} label={name} />
+        )}
+      </View>
+      {state === "failed" && (
+        <IconButton
+          icon="refresh"
+          color="accentText"
+          label={t("files.transfers.retry", { name })}
+          onPress={() => onRetry(key)}
+        />
+      )}
+      <IconButton
+        icon="close"
+        color="secondary"
+        label={t(`files.transfers.${isMoving ? "cancel" : "remove"}`, { name })}
+        onPress={() => onCancel(key)}
+      />
+    </View>
   );
 }
 
@@ -97,11 +98,12 @@ export function AttachmentTray({
   return (
     <Card style={[styles.tray, style]}>
       <View style={styles.heading}>
-        <Text type="tag" tone="soft" style={styles.count}>
+        <Text {...IN_BAR} type="tag" tone="soft" style={styles.count}>
           {t("files.transfers.unsent", { count: items.length })}
         </Text>
         {failed.length > 1 && (
           <Button
+            inBar
             kind="link"
             title={t("files.transfers.retryAll")}
             onPress={() => failed.forEach(({ key }) => retry(key))}
@@ -135,12 +137,19 @@ const useStyles = themed((palette) => ({
   heading: {
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: space.gutter,
+    paddingLeft: space.medium,
     paddingRight: space.small,
     backgroundColor: palette.tones.soft.fill,
   },
   count: { flex: 1, paddingVertical: space.tiny },
   rows: { paddingRight: space.tiny },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.medium,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, marginLeft: space.small },
   thumbnail: {
     width: size.target,
     height: size.target,

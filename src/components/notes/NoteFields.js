@@ -1,7 +1,13 @@
 import { useRef } from "react";
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
-import { size, space, themed, typeScale } from "../../assets/theme";
+import {
+  LARGEST_BAR_TEXT,
+  size,
+  space,
+  themed,
+  typeScale,
+} from "../../assets/theme";
 import { TITLE_LIMIT } from "../../rules/fields";
 import { NOTE_LIMIT } from "../../rules/notes";
 import { Icon } from "../Icon";
@@ -54,6 +60,7 @@ export function NoteFields({ note, status, errors, autoFocus, onType }) {
             aria-invalid={Boolean(errors?.title)}
             placeholder={t("notes.fields.title")}
             defaultValue={note.title}
+            maxFontSizeMultiplier={LARGEST_BAR_TEXT}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => body.current.focus()}

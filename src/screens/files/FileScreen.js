@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, space } from "../../assets/theme";
 import { Button, IconButton } from "../../components/Button";
 import { FileTile } from "../../components/files/FileTile";
 import { percentOf, ProgressBar } from "../../components/files/ProgressBar";
@@ -62,10 +62,20 @@ function Picture({ file, onBroken }) {
       footer={
         uri && (
           <View>
-            <Text center selectable numberOfLines={2}>
+            <Text
+              maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+              center
+              selectable
+              numberOfLines={2}
+            >
               {file.name}
             </Text>
-            <Text type="meta" color="secondary" center>
+            <Text
+              maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+              type="meta"
+              color="secondary"
+              center
+            >
               {detailOf(file)}
             </Text>
           </View>
