@@ -84,6 +84,7 @@ export default {
         fonts: [
           `${FONTS}/400Regular/BIZUDPGothic_400Regular.ttf`,
           `${FONTS}/700Bold/BIZUDPGothic_700Bold.ttf`,
+          "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf",
         ].map((file) => `./node_modules/${file}`),
       },
     ],

@@ -53,3 +53,11 @@ test("iOS explains the camera and photos in Japanese, and needs no microphone or
   assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
   assert.equal(infoPlist.NSFaceIDUsageDescription, undefined);
 });
+
+test("the text's and the icons' fonts are embedded", () => {
+  assert.deepEqual(ios.infoPlist.UIAppFonts, [
+    "BIZUDPGothic_400Regular.ttf",
+    "BIZUDPGothic_700Bold.ttf",
+    "Ionicons.ttf",
+  ]);
+});
