@@ -39,7 +39,7 @@ async function controlSignal(context) {
 export async function openPhone(
   browser,
   url,
-  { steadySignal, ...options } = {},
+  { steadySignal, beforeLaunch, ...options } = {},
 ) {
   const context = await browser.newContext({
     ...PHONE,
@@ -48,6 +48,7 @@ export async function openPhone(
   });
   // Controlling the signal passes every frame through the test, which a benchmark must not.
   const setSignal = steadySignal ? null : await controlSignal(context);
+  await beforeLaunch?.(context);
   const page = await context.newPage();
   const problems = [];
   page.on("pageerror", (error) => problems.push(error.stack));
@@ -58,13 +59,13 @@ export async function openPhone(
     )
       problems.push(message.text());
   });
-  page.on(
-    "request",
-    (request) =>
-      /^http/.test(request.url()) &&
-      !request.url().startsWith(url) &&
-      problems.push(`Left the backend: ${request.url()}`),
-  );
+  function checkAddress(traffic) {
+    const address = traffic.url().replace(/^ws/, "http");
+    if (/^http/.test(address) && !address.startsWith(`${new URL(url).origin}/`))
+      problems.push(`Left the backend: ${traffic.url()}`);
+  }
+  context.on("request", checkAddress);
+  page.on("websocket", checkAddress);
 
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   const phone = {
@@ -78,7 +79,7 @@ export async function openPhone(
     text: (text) =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
     tab: (name) =>
-      page.getByRole("tab", { name: new RegExp(`^${name}( \\d+)?$`) }),
+      page.getByRole("tab", { name: new RegExp(`^${name}( \\d+\\+?)?$`) }),
     press: (name) => phone.button(name).last().click(),
     goOffline: () => setSignal(false),
     goOnline: () => setSignal(true),

@@ -17,6 +17,19 @@ test("language, theme and week start apply at once and outlive a restart", async
   await expect(phone.page.locator("html")).toHaveCSS("color-scheme", "dark");
 });
 
+test("a header's title is centred, whichever side has a button", async ({
+  phone,
+}) => {
+  async function expectCentred(title) {
+    const { x, width } = await phone.role("heading", title).boundingBox();
+    expect(x + width / 2).toBeCloseTo(195, 0);
+  }
+  await phone.signIn("sakura", "staff");
+  await expectCentred("Home");
+  await phone.openFromMore("Settings");
+  await expectCentred("Settings");
+});
+
 test("a test notification, the version and a licence show", async ({
   phone,
 }) => {

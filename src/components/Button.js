@@ -110,7 +110,7 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  count: { position: "absolute", top: 3, right: 2, pointerEvents: "none" },
+  count: { position: "absolute", top: 0, right: 0, pointerEvents: "none" },
   floating: {
     position: "absolute",
     right: space.gutter,

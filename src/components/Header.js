@@ -70,7 +70,7 @@ export function Header({
     .join(t("common.separator"));
   return (
     <View style={[styles.header, { paddingTop: insets.top + space.tiny }]}>
-      <View style={styles.side}>
+      <View style={styles.buttons}>
         {onBack && (
           <IconButton
             icon="chevron-back"
@@ -79,19 +79,21 @@ export function Header({
           />
         )}
       </View>
-      <View style={styles.middle}>
-        {heading}
-        {place}
-        {onSwitch && (
-          <Tappable
-            label={t("locations.switch")}
-            accessibilityHint={hint}
-            onPress={onSwitch}
-            style={styles.switcher}
-          />
-        )}
+      <View style={styles.centring}>
+        <View style={styles.middle}>
+          {heading}
+          {place}
+          {onSwitch && (
+            <Tappable
+              label={t("locations.switch")}
+              accessibilityHint={hint}
+              onPress={onSwitch}
+              style={styles.switcher}
+            />
+          )}
+        </View>
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={styles.buttons}>{actions}</View>
     </View>
   );
 }
@@ -106,16 +108,14 @@ const useStyles = themed((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.border,
   },
-  side: {
-    flexGrow: 1,
-    flexShrink: 0,
+  buttons: {
     minWidth: size.target,
     flexDirection: "row",
     alignItems: "center",
   },
-  actions: { justifyContent: "flex-end" },
+  centring: { flex: 1, alignItems: "center" },
   middle: {
-    flexShrink: 1,
+    maxWidth: "100%",
     minHeight: size.control,
     alignItems: "center",
     justifyContent: "center",

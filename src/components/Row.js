@@ -92,7 +92,11 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: 10,
   },
-  tight: { gap: space.small, paddingHorizontal: space.medium },
+  tight: {
+    gap: space.small,
+    paddingLeft: space.medium,
+    paddingRight: space.small,
+  },
   afterControl: { paddingLeft: space.tiny },
   beforeControl: { paddingRight: space.tiny },
   pressed: { backgroundColor: palette.pressed },
