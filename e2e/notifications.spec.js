@@ -49,6 +49,7 @@ test.describe("acceptance 12: after expiry, an alert leads through Sign-in to th
     await expire(standIn);
     await expect(phone.text(YAMATO).first()).toBeVisible();
     await phone.press("Open");
+    await expect(phone.text(`Switched to ${SAKURA}`)).toBeVisible();
     await expectApprovalAfterSignIn(phone);
   });
 

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+import { QueryClient } from "@tanstack/react-query";
 import {
   applyAs,
   decideAs,
@@ -14,7 +15,7 @@ import { dashboardQuery } from "../home/queries.js";
 import { decide, reapply } from "./actions.js";
 import { listedCopy, nextToApprove, storeApplication } from "./copies.js";
 import { openForm } from "./form.js";
-import { applicationListQuery, TO_APPROVE } from "./queries.js";
+import { applicationListQuery, LISTS, TO_APPROVE } from "./queries.js";
 
 const NEW = { typeId: EXPENSES };
 
@@ -174,4 +175,17 @@ test("the queue is kept for a dead spot without having been opened", async (t) =
   const missed = await applyAs(staff);
   phone.setNetwork(true);
   assert.deepEqual((await isKept(missed)).values, TAXI);
+});
+
+test("skipping goes round applications that were submitted in the same instant", () => {
+  const client = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity } },
+  });
+  const submittedAt = "2027-01-06T00:00:00.000Z";
+  const items = ["a", "b", "c"].map((id) => ({ id, submittedAt }));
+  client.setQueryData([...LISTS, TO_APPROVE], { pages: [{ items }] });
+  assert.deepEqual(
+    items.map((each) => nextToApprove(client, each).id),
+    ["b", "c", "a"],
+  );
 });
