@@ -144,11 +144,11 @@ test("after a decision the next one opens, even when the reply is lost", async (
 });
 
 test("on a small phone, a double tap on Approve does not reach the Confirm that comes up under it", async ({
-  newPhone,
+  phone,
   standIn,
 }) => {
-  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
   const { read } = await waitingFor(phone, standIn);
+  await phone.page.setViewportSize({ width: 320, height: 568 });
   const approve = await phone.button("Approve").boundingBox();
   await phone.press("Approve");
   const confirm = await phone.button("Confirm").boundingBox();
