@@ -16,6 +16,7 @@ import { Appearance } from "./src/navigators/Appearance";
 import { Root } from "./src/navigators/Root";
 import { device } from "./src/platform/device";
 import { KeyboardProvider } from "./src/platform/keyboard";
+import { WebStorageCleaner } from "./src/platform/WebStorageCleaner";
 import { DEFAULT_PREFERENCES } from "./src/redux/slice/preferences";
 
 function Launched() {
@@ -24,6 +25,7 @@ function Launched() {
       <ErrorBoundary onError={(error) => device.report("render_error", error)}>
         <Root />
         <Toasts />
+        <WebStorageCleaner />
       </ErrorBoundary>
     </Appearance>
   );

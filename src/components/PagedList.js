@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useT } from "../assets/locales";
 import { space } from "../assets/theme";
 import { Button } from "./Button";
+import { Calm } from "./Calm";
 import { Notice } from "./Notice";
 import { Refresher } from "./Refresher";
 import { useBottomInset } from "./Screen";
@@ -70,30 +71,32 @@ export function PagedList({
           <StaleNotice error={list.error} onRetry={list.refresh} />
         </View>
       )}
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        overrideProps={A_SCREEN_AT_ONCE}
-        drawDistance={DRAW_DISTANCE}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={2}
-        refreshControl={<Refresher onRefresh={list.refresh} />}
-        ItemSeparatorComponent={cards ? CardGap : undefined}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<Placeholder {...{ list, empty, searching }} />}
-        ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
-        contentContainerStyle={{
-          paddingBottom: bottom,
-          ...(cards && {
-            paddingHorizontal: space.gutter,
-            paddingTop: space.tiny,
-          }),
-        }}
-        {...props}
-      />
+      <Calm>
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          overrideProps={A_SCREEN_AT_ONCE}
+          drawDistance={DRAW_DISTANCE}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={2}
+          refreshControl={<Refresher onRefresh={list.refresh} />}
+          ItemSeparatorComponent={cards ? CardGap : undefined}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<Placeholder {...{ list, empty, searching }} />}
+          ListFooterComponent={list.loadingMore ? <Skeleton rows={1} /> : null}
+          contentContainerStyle={{
+            paddingBottom: bottom,
+            ...(cards && {
+              paddingHorizontal: space.gutter,
+              paddingTop: space.tiny,
+            }),
+          }}
+          {...props}
+        />
+      </Calm>
     </View>
   );
 }

@@ -1,12 +1,40 @@
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themed } from "../assets/theme";
-import { formatCount } from "../helpers/format";
 import { CountBadge } from "./CountBadge";
 import { Icon } from "./Icon";
 import { SlidingThumb } from "./SlidingThumb";
-import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+
+// The control lies behind its face, so its name stays whole where the face shows a short title or "99+".
+function Tab({ title, shortTitle = title, icon, count, active, onPress }) {
+  const styles = useStyles();
+  const ink = active ? { tone: "accent" } : { color: "secondary" };
+  return (
+    <View style={styles.tab}>
+      <Pressable
+        role="tab"
+        aria-selected={active}
+        aria-label={count ? `${title} ${count}` : title}
+        onPress={onPress}
+        style={({ pressed }) => [styles.control, pressed && styles.pressed]}
+      />
+      <View aria-hidden style={styles.face}>
+        <Icon name={active ? icon : `${icon}-outline`} size={22} {...ink} />
+        <Text
+          type="tiny"
+          bold
+          {...ink}
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {shortTitle}
+        </Text>
+        <CountBadge count={count} style={styles.count} />
+      </View>
+    </View>
+  );
+}
 
 export function TabBar({ tabs, index, onPress }) {
   const styles = useStyles();
@@ -19,36 +47,14 @@ export function TabBar({ tabs, index, onPress }) {
           count={tabs.length}
           style={styles.capsule}
         />
-        {tabs.map(({ title, shortTitle = title, icon, count }, position) => {
-          const active = position === index;
-          const ink = active ? { tone: "accent" } : { color: "secondary" };
-          return (
-            <Tappable
-              key={icon}
-              role="tab"
-              aria-selected={active}
-              label={count ? `${shortTitle} ${formatCount(count)}` : shortTitle}
-              onPress={() => onPress(position)}
-              style={styles.tab}
-            >
-              <Icon
-                name={active ? icon : `${icon}-outline`}
-                size={22}
-                {...ink}
-              />
-              <Text
-                type="tiny"
-                bold
-                {...ink}
-                numberOfLines={1}
-                allowFontScaling={false}
-              >
-                {shortTitle}
-              </Text>
-              <CountBadge count={count} style={styles.count} />
-            </Tappable>
-          );
-        })}
+        {tabs.map((tab, position) => (
+          <Tab
+            key={tab.icon}
+            {...tab}
+            active={position === index}
+            onPress={() => onPress(position)}
+          />
+        ))}
       </View>
     </View>
   );
@@ -72,8 +78,11 @@ const useStyles = themed((palette) => ({
     borderRadius: radius.round,
     backgroundColor: palette.tones.accent.fill,
   },
-  tab: {
-    flex: 1,
+  tab: { flex: 1 },
+  control: { position: "absolute", inset: 0, borderRadius: radius.round },
+  pressed: { backgroundColor: palette.pressed },
+  face: {
+    pointerEvents: "none",
     minHeight: 54,
     alignItems: "center",
     justifyContent: "center",

@@ -1,10 +1,8 @@
 import { createContext, useContext } from "react";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 
 export const WorkspaceContext = createContext(null);
 export const VisitContext = createContext(null);
-
-const NO_ENTRIES = [];
 
 export const useWorkspace = () => useContext(WorkspaceContext);
 
@@ -32,9 +30,11 @@ export function useOnline() {
   );
 }
 
-export function useOutboxEntries() {
+// Only a change to the entries that match renders the caller again.
+export function useOutboxEntries(matches) {
   const { code } = useConnection();
   return useSelector(
-    ({ workspace }) => workspace.statuses[code]?.entries ?? NO_ENTRIES,
+    ({ workspace }) => workspace.statuses[code]?.entries.filter(matches) ?? [],
+    shallowEqual,
   );
 }

@@ -24,6 +24,8 @@ function useClock(read) {
   return useSyncExternalStore(subscribe, () => read(clock.now()));
 }
 
-export const useMinute = () => useClock((now) => now - (now % MINUTE));
+const minuteOf = (now) => now - (now % MINUTE);
 
-export const useToday = () => useClock(japanDate);
+export const useMinute = () => useClock(minuteOf);
+
+export const useToday = () => useClock((now) => japanDate(minuteOf(now)));

@@ -15,6 +15,7 @@ import { useConnection, VisitContext } from "../hooks/useConnection";
 import { hideUndo } from "../hooks/useFeedback";
 import { useShowRoute } from "../hooks/useShownRoute";
 import { reportScreen } from "../platform/crashReports";
+import { screenLayout, stackOptions } from "../platform/stacking";
 import { openTarget } from "./links";
 import { routes } from "./routes";
 import { Tabs } from "./Tabs";
@@ -61,7 +62,10 @@ function Navigation() {
   };
   const stack = useMemo(
     () => (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, ...stackOptions }}
+        screenLayout={screenLayout}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(routes).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} getComponent={screen} />

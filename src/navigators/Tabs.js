@@ -4,6 +4,7 @@ import { useT } from "../assets/locales";
 import { TabBar } from "../components/TabBar";
 import { useUnreadMessages } from "../hooks/chat/useUnreadMessages";
 import { useDashboard } from "../hooks/home/useDashboard";
+import { screenLayout } from "../platform/stacking";
 import { ApprovalsScreen } from "../screens/approvals/ApprovalsScreen";
 import { RoomsScreen } from "../screens/chat/RoomsScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
@@ -46,7 +47,7 @@ function Bar({ state, navigation }) {
 
 export const Tabs = () => (
   <Tab.Navigator
-    detachInactiveScreens
+    screenLayout={screenLayout}
     screenOptions={{ headerShown: false }}
     tabBar={(props) => <Bar {...props} />}
   >

@@ -105,6 +105,7 @@ export function MessageList({
   ref,
   conversation,
   renderRow,
+  unsent,
   atLatest,
   onAtLatest,
   newCount,
@@ -132,7 +133,7 @@ export function MessageList({
         keyExtractor={keyOf}
         renderItem={renderRow}
         initialNumToRender={ROWS_ON_A_SCREEN}
-        windowSize={7}
+        windowSize={5}
         maintainVisibleContentPosition={HOLD_PLACE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -150,6 +151,7 @@ export function MessageList({
         }
         onEndReached={loadOlder}
         onEndReachedThreshold={2}
+        ListHeaderComponent={unsent}
         ListFooterComponent={
           hasOlder ? (
             <OlderEnd

@@ -3,6 +3,7 @@ import { useT } from "../../assets/locales";
 import {
   conversationOf,
   DRAFT_PREFIX,
+  isMessageFor,
   MESSAGE,
   rowsOf,
   TRAY_PREFIX,
@@ -81,7 +82,7 @@ export function useMessageActions() {
 // What someone wrote in a room that is no longer theirs, the draft included.
 export function useStrandedRows(roomId) {
   const { drafts, user, device } = useConnection();
-  const entries = useOutboxEntries();
+  const entries = useOutboxEntries((entry) => isMessageFor(roomId, entry));
   const [createdAt] = useState(() =>
     new Date(device.clock.now()).toISOString(),
   );

@@ -13,6 +13,7 @@ import { isGone } from "../../libs/cache";
 import {
   conversationOf,
   firstUnreadOf,
+  isMessageFor,
   rowsOf,
 } from "../../libs/chat/conversation";
 import {
@@ -25,6 +26,7 @@ import {
   latestPageOf,
   PAGE_SIZE,
 } from "../../libs/chat/timeline";
+import { isUnsent } from "../../libs/outbox";
 import { isReadBy } from "../../rules/chat";
 import {
   useCache,
@@ -132,15 +134,33 @@ function useReadMark(room, message, onScreen) {
   }, [due, message, parts]);
 }
 
+// Read apart from the server's messages, so that showing one that was just sent draws nothing else.
+export function useUnsentRows(roomId, messages) {
+  const myId = useConnection().user.id;
+  const entries = useOutboxEntries((entry) => isMessageFor(roomId, entry));
+  if (!entries.some(isUnsent)) return [];
+  const all = conversationOf(messages, entries, roomId, myId);
+  const lastSent = Math.max(
+    0,
+    all.findLastIndex(({ state }) => !state),
+  );
+  return rowsOf(all.slice(lastSent)).filter(({ message }) => message.state);
+}
+
 // Rows come newest first, as an inverted list wants them.
 export function useConversation(roomId, room, atLatest) {
   const connection = useConnection();
   const myId = connection.user.id;
-  const entries = useOutboxEntries();
   const watching = useWatching();
   const { data, error, refetch } = useQuery(timelineQuery(connection, roomId));
   const timeline = data ?? EMPTY_TIMELINE;
   const { messages, continuousTo } = timeline;
+  // Unsent ones have a list of their own, and matter here only when they are all there is.
+  const entries = useOutboxEntries(
+    (entry) =>
+      isMessageFor(roomId, entry) &&
+      (!isUnsent(entry) || messages.length === 0),
+  );
   const { firstUnread, unreadLine } = useUnreadLine(room, timeline, watching);
   const continuousEnd = messages.findLast(({ id }) => id === continuousTo);
   useReadMark(room, continuousEnd, watching && atLatest);
@@ -150,7 +170,9 @@ export function useConversation(roomId, room, atLatest) {
   const rows = useMemo(
     () =>
       rowsOf(
-        conversationOf(messages, entries, roomId, myId),
+        conversationOf(messages, entries, roomId, myId).filter(
+          ({ state }) => !state,
+        ),
         firstUnread,
         beforeGap,
       ).reverse(),
@@ -159,6 +181,8 @@ export function useConversation(roomId, room, atLatest) {
   return {
     ...useOlderPages(roomId),
     rows,
+    messages,
+    isEmpty: messages.length + entries.length === 0,
     unreadLine,
     // The list already tells that a room is empty, so a new one opens without a wait.
     hasOlder:

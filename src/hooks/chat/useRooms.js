@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
+import { replaceEqualDeep, useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo, useState } from "react";
 import { changeRoom, createRoom } from "../../api/chat";
 import { useT } from "../../assets/locales";
@@ -20,7 +20,7 @@ import { byRecency, previewOfText } from "../../libs/chat/rooms";
 import { makesPair, newRoom, roomChanges } from "../../rules/chat";
 import { validate } from "../../rules/fields";
 import { useWaitingTrays } from "../files/useWaitingTrays";
-import { useCache, useConnection, useOutboxEntries } from "../useConnection";
+import { useCache, useConnection } from "../useConnection";
 import { useRecord } from "../useServerData";
 import { useWrite } from "../useWrite";
 
@@ -48,21 +48,29 @@ export function useRoomNames({ find, myId }) {
   );
 }
 
-// Read on return to the list, so that typing in a room above it renders nothing here.
-function useDraftsOnFocus() {
-  const { drafts } = useConnection();
-  const [list, setList] = useState(() => drafts.list(DRAFT_PREFIX));
-  useFocusEffect(
-    useCallback(() => setList(drafts.list(DRAFT_PREFIX)), [drafts]),
+// Followed only while the list is on top, so that writing in a room above it renders nothing here.
+function useUnsentOnFocus() {
+  const { drafts, outbox } = useConnection();
+  const read = useCallback(
+    () => ({ entries: outbox.entries(), drafts: drafts.list(DRAFT_PREFIX) }),
+    [drafts, outbox],
   );
-  return list;
+  const [unsent, setUnsent] = useState(read);
+  useFocusEffect(
+    useCallback(() => {
+      const update = () =>
+        setUnsent((shown) => replaceEqualDeep(shown, read()));
+      update();
+      return outbox.subscribe(update);
+    }, [outbox, read]),
+  );
+  return unsent;
 }
 
 export function useRoomList(people, query) {
   const t = useT();
   const describe = useRoomNames(people);
-  const entries = useOutboxEntries();
-  const drafts = useDraftsOnFocus();
+  const { entries, drafts } = useUnsentOnFocus();
   const withFiles = useWaitingTrays(TRAY_PREFIX);
   const { data, error, refresh } = useRecord(roomsQuery(useConnection()));
   const { find } = people;

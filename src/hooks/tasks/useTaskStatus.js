@@ -5,7 +5,7 @@ import { useConnection, useOutboxEntries } from "../useConnection";
 import { useToast } from "../useFeedback";
 
 export function useStatusChanges() {
-  const entries = useOutboxEntries();
+  const entries = useOutboxEntries(({ kind }) => kind === STATUS_CHANGE);
   return useMemo(() => changedTasks(entries), [entries]);
 }
 

@@ -11,7 +11,7 @@ const RUN_GAP = 5 * MINUTE;
 export const keyOfMessage = ({ senderId, clientId }) =>
   `${senderId}:${clientId}`;
 
-function remembered(describe) {
+function oncePerObject(describe) {
   const results = new WeakMap();
   return (object, ...more) => {
     if (!results.has(object)) results.set(object, describe(object, ...more));
@@ -19,9 +19,9 @@ function remembered(describe) {
   };
 }
 
-const dayOf = remembered(({ createdAt }) => japanDate(createdAt));
+const dayOf = ({ createdAt }) => japanDate(createdAt);
 
-export const unsentMessageOf = remembered(
+export const unsentMessageOf = oncePerObject(
   ({ clientId, payload, queuedAt, state, error }, senderId) => ({
     ...payload,
     clientId,
@@ -32,11 +32,12 @@ export const unsentMessageOf = remembered(
   }),
 );
 
+export const isMessageFor = (roomId, { kind, payload }) =>
+  kind === MESSAGE && payload.roomId === roomId;
+
 // What a room shows: the server's messages in its order, then the unsent ones in the outbox's.
 export function conversationOf(messages, entries, roomId, myId) {
-  const own = entries.filter(
-    ({ kind, payload }) => kind === MESSAGE && payload.roomId === roomId,
-  );
+  const own = entries.filter((entry) => isMessageFor(roomId, entry));
   if (own.length === 0) return messages;
   const confirmed = mergeMessages(
     messages,

@@ -10,7 +10,10 @@ import { ListControls, StaleNotice } from "../../components/PagedList";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { EmptyState, FailedState, Skeleton } from "../../components/States";
 import { useComposer, useStrandedRows } from "../../hooks/chat/useComposer";
-import { useConversation } from "../../hooks/chat/useConversation";
+import {
+  useConversation,
+  useUnsentRows,
+} from "../../hooks/chat/useConversation";
 import { useRoom, useRoomNames } from "../../hooks/chat/useRooms";
 import { usePeople } from "../../hooks/usePeople";
 import { useMessageRows } from "./useMessageRows";
@@ -32,12 +35,18 @@ function NoMessages({ conversation: { hasOlder, error, refresh } }) {
   );
 }
 
+const drawRows = (rows, renderRow) =>
+  rows.map((item) => <Fragment key={item.key}>{renderRow({ item })}</Fragment>);
+
+const UnsentMessages = ({ id, messages, renderRow }) =>
+  drawRows(useUnsentRows(id, messages), renderRow);
+
 function Conversation({ ref, id, room }) {
   const [atLatest, setAtLatest] = useState(true);
   const conversation = useConversation(id, room.data, atLatest);
   const { renderRow, sheet } = useMessageRows(room);
-  const { rows, error, refresh } = conversation;
-  if (rows.length === 0) return <NoMessages conversation={conversation} />;
+  const { messages, isEmpty, error, refresh } = conversation;
+  if (isEmpty) return <NoMessages conversation={conversation} />;
   return (
     <>
       {error && error.code !== "network" && (
@@ -47,6 +56,7 @@ function Conversation({ ref, id, room }) {
       )}
       <MessageList
         {...{ ref, conversation, renderRow, atLatest }}
+        unsent={<UnsentMessages {...{ id, messages, renderRow }} />}
         newCount={room.data?.unreadCount}
         onAtLatest={setAtLatest}
       />
@@ -65,11 +75,7 @@ function FormerRoom({ id, room }) {
   return (
     <ScrollBody>
       <Notice tone="warning" text={t("chat.left")} />
-      <View>
-        {rows.map((item) => (
-          <Fragment key={item.key}>{renderRow({ item })}</Fragment>
-        ))}
-      </View>
+      <View>{drawRows(rows, renderRow)}</View>
       <AttachmentTray attachments={attachments} />
       {sheet}
     </ScrollBody>

@@ -1,0 +1,3 @@
+export const stackOptions = {};
+
+export const screenLayout = undefined;
