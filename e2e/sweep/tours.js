@@ -1,3 +1,5 @@
+import { expect } from "../fixtures.js";
+
 // A tour walks through part of the demo and calls `look` at each screen, sheet and dialog.
 
 async function entrance({ phone, look, press, tab, back, t }) {
@@ -70,7 +72,7 @@ async function day({ phone, look, press, choose, tab, back, close }) {
   await look("work schedule");
 }
 
-async function talk({ phone, look, press, tab, back, close }) {
+async function talk({ phone, look, press, tab, back, close, t }) {
   await phone.signIn("demo");
   await tab("common.narrowTabs.Chat");
   await look("rooms");
@@ -102,6 +104,9 @@ async function talk({ phone, look, press, tab, back, close }) {
   await look("application");
   await press("approvals.reject");
   await press("common.confirm");
+  await expect(
+    phone.text(t("approvals.errors.reason_required")),
+  ).toBeInViewport();
   await look("reject dialog");
   await press("common.cancel");
   await back();

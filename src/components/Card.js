@@ -1,6 +1,6 @@
 import { Children, Fragment } from "react";
 import { View } from "react-native";
-import { radius, size, space, themed } from "../assets/theme";
+import { hasLargeText, radius, size, space, themed } from "../assets/theme";
 import { Button } from "./Button";
 import { Text } from "./Text";
 
@@ -13,7 +13,9 @@ export function Card({ padded, style, ...props }) {
 
 export function Divider({ inset = true }) {
   const styles = useStyles();
-  return <View style={[styles.divider, inset && styles.inset]} />;
+  return (
+    <View style={[styles.divider, inset && !hasLargeText() && styles.inset]} />
+  );
 }
 
 export const RowGroup = ({ children, inset }) => (

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { useT } from "../assets/locales";
 import { radius, space, themed } from "../assets/theme";
@@ -22,6 +23,19 @@ export function Dialog({
 }) {
   const styles = useStyles();
   const t = useT();
+  const scroller = useRef(null);
+  const confirmed = useRef(false);
+
+  useEffect(() => void (confirmed.current = false), [visible]);
+
+  // What stops a confirmation is said at the end, which may be out of sight.
+  const showEnd = () => confirmed.current && scroller.current?.scrollToEnd();
+  function confirm() {
+    confirmed.current = true;
+    showEnd();
+    onConfirm();
+  }
+
   return (
     <Overlay
       {...{ visible, onClose, onGone }}
@@ -30,7 +44,9 @@ export function Dialog({
     >
       <View style={styles.dialog}>
         <ScrollView
+          ref={scroller}
           tabIndex={0}
+          onContentSizeChange={showEnd}
           style={styles.scroller}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
@@ -69,7 +85,7 @@ export function Dialog({
             kind={danger ? "danger" : "primary"}
             title={action ?? t("common.confirm")}
             busy={busy}
-            onPress={onConfirm}
+            onPress={confirm}
             style={styles.button}
           />
         </View>

@@ -2,7 +2,7 @@ import { useScrollToTop } from "@react-navigation/native";
 import { useDeferredValue, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
-import { space } from "../../assets/theme";
+import { LARGEST_BAR_TEXT, space } from "../../assets/theme";
 import { IconButton } from "../../components/Button";
 import { Hero } from "../../components/Hero";
 import { Figures } from "../../components/home/Figures";
@@ -44,7 +44,11 @@ function Greeting({ shifts = [], now, today, navigation }) {
         {!deviceIsInJapanTime(now) &&
           ` ${formatTime(now)} ${t("common.japanTime")}`}
       </Text>
-      <Text type="large" color="onFill">
+      <Text
+        type="large"
+        color="onFill"
+        maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+      >
         {t(`home.greeting.${partOfDay(now)}`, { name: me.displayName })}
       </Text>
       {next && (
