@@ -67,6 +67,26 @@ test("what one location's toast says does not follow to another", async ({
   expect(await toast.count()).toBe(0);
 });
 
+test("a slow count does not ask about one user over another's page", async ({
+  phone,
+}) => {
+  await phone.signIn("sakura", "admin");
+  await phone.openFromMore("Users");
+  await phone.press(/^試野 健/);
+  await phone.text("0").waitFor();
+  const held = [];
+  await phone.page.route("**/api/users/*", (route) => held.push(route));
+  await phone.press("Deactivate");
+  await phone.press("Back");
+  await phone.press(/^仮屋 美咲/);
+  await expect.poll(() => held.length).toBe(2);
+  await held[0].continue();
+  await (await held[0].request().response()).finished();
+  await held[1].continue();
+  await phone.text("0").waitFor();
+  expect(await phone.page.getByRole("dialog").count()).toBe(0);
+});
+
 test("administration is hidden from others, also behind a link", async ({
   phone,
   standIn,

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { readUser, setUserActive } from "../../api/administration";
 import { useT } from "../../assets/locales";
@@ -44,6 +45,7 @@ export function useActiveSwitch() {
   const ask = useAsk();
   const toast = useToast();
   const connection = useConnection();
+  const navigation = useNavigation();
   const [counting, setCounting] = useState(false);
   const write = useWrite({
     send: setUserActive,
@@ -60,7 +62,8 @@ export function useActiveSwitch() {
       (error) => void toast.failure(error),
     );
     setCounting(false);
-    if (!user) return;
+    // On a slow signal the question could otherwise open over someone else's page.
+    if (!user || !navigation.isFocused()) return;
     const words = `administration.${active ? "deactivate" : "reactivate"}`;
     const name = user.displayName;
     const waiting = t("administration.waiting", {
