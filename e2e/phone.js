@@ -106,7 +106,8 @@ export async function openPhone(
     },
     async switchTo(name) {
       await phone.press(/^(Switch location|事業所の切り替え)$/);
-      await phone.press(new RegExp(`^${name}`));
+      // In Japanese, the name of the remove button starts the same way.
+      await phone.press(new RegExp(`^${name}(?!.*削除$)`));
       await phone.tab("(Home|ホーム)").waitFor();
     },
     async openFromMore(name) {

@@ -23,7 +23,9 @@ export async function isSettled() {
   };
   await document.fonts.ready;
   const loading = [...document.querySelectorAll("[role=progressbar]")].some(
-    (bar) => bar.checkVisibility() && !bar.closest("[aria-hidden=true]"),
+    (bar) =>
+      bar.checkVisibility({ visibilityProperty: true }) &&
+      !bar.closest("[aria-hidden=true]"),
   );
   const frames = [await layout(), await layout(), await layout()];
   return !loading && new Set(frames).size === 1;

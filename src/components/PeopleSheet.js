@@ -21,7 +21,7 @@ export function PeopleSheet({ visible, title, onClose, ...picker }) {
   );
 }
 
-export function PeoplePicker({
+function PeoplePicker({
   people,
   chosenIds = [],
   excludedIds = [],
