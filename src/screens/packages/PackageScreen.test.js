@@ -1,18 +1,19 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Networking, Platform } from "react-native";
+import { Networking } from "react-native";
 import { commands } from "react-native-webview";
 import { press, signIn, startApp } from "../../../testing/native/app";
 
-const findView = () =>
-  screen.findByTestId("web-view", { includeHiddenElements: true });
-
-async function findPage() {
-  if (Platform.OS === "android") {
-    const { onMessage } = (await findView()).props;
-    act(() => onMessage());
-  }
-  return (await findView()).props;
-}
+// Android first shows pages that empty its storage, and each must say that it has.
+const findPage = () =>
+  waitFor(() => {
+    const views = screen
+      .getAllByTestId("web-view", { includeHiddenElements: true })
+      .map(({ props }) => props);
+    views.forEach(({ onMessage }) => onMessage?.());
+    const page = views.find(({ source }) => source.uri);
+    expect(page).toBeDefined();
+    return page;
+  });
 
 test("a package retries with a new launch URL and goes back through its pages", async () => {
   jest.spyOn(Networking, "clearCookies").mockImplementation((done) => done());
