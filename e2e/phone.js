@@ -79,7 +79,7 @@ export async function openPhone(
     text: (text) =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
     tab: (name) =>
-      page.getByRole("tab", { name: new RegExp(`^${name}( \\d+\\+?)?$`) }),
+      page.getByRole("tab", { name: new RegExp(`^${name}( \\d+)?$`) }),
     press: (name) => phone.button(name).last().click(),
     goOffline: () => setSignal(false),
     goOnline: () => setSignal(true),

@@ -11,16 +11,16 @@ async function entrance({ phone, look, press, tab, back, t }) {
   await press("locations.signIn");
   await look("sign-in");
   await phone.enterPassword("sakura", "both");
-  await tab("common.narrowTabs.Home");
+  await tab("home.title");
   await look("empty Home");
   await press("locations.switch");
   await look("switcher");
   await press("locations.add");
   await look("add location");
   await back(2);
-  await tab("common.narrowTabs.Chat");
+  await tab("chat.title");
   await look("no chats");
-  await tab("common.narrowTabs.More");
+  await tab("more.title");
   await press("locations.signOut");
   await look("sign-out question");
   await press("common.cancel");
@@ -51,7 +51,7 @@ async function day({ phone, look, press, choose, tab, back, close }) {
   await look("assignee sheet");
   await close();
   await back(2);
-  await tab("common.narrowTabs.Schedule");
+  await tab("schedule.title");
   await look("day");
   await press(/^サービス担当者会議/);
   await look("event");
@@ -67,14 +67,14 @@ async function day({ phone, look, press, choose, tab, back, close }) {
   await press("schedule.chooseDate");
   await look("month sheet");
   await close();
-  await tab("common.narrowTabs.More");
+  await tab("more.title");
   await press("more.workSchedule");
   await look("work schedule");
 }
 
 async function talk({ phone, look, press, tab, back, close, t }) {
   await phone.signIn("demo");
-  await tab("common.narrowTabs.Chat");
+  await tab("chat.title");
   await look("rooms");
   await press("chat.newRoom");
   await look("new chat sheet");
@@ -98,7 +98,7 @@ async function talk({ phone, look, press, tab, back, close, t }) {
   await press("chat.room.title");
   await look("room details");
   await back(2);
-  await tab("common.narrowTabs.Approvals");
+  await tab("approvals.title");
   await look("to approve");
   await press(/^経費精算/);
   await look("application");
@@ -121,7 +121,7 @@ async function talk({ phone, look, press, tab, back, close, t }) {
 
 async function more({ phone, look, press, tab, back, close }) {
   await phone.signIn("demo");
-  await tab("common.narrowTabs.More");
+  await tab("more.title");
   await look("More");
   await press("files.title");
   await look("files");
