@@ -1,5 +1,6 @@
 import { I18n } from "i18n-js";
 import { createContext, useContext } from "react";
+import { remembered } from "../../helpers/remembered";
 import { translations } from "./translations";
 
 const PLACEHOLDER = /%\{(\w+)\}/g;
@@ -11,7 +12,8 @@ function translatorFor(language) {
   // One pass, so that a user's own "%{name}" or "$&" stays text.
   i18n.interpolate = (self, message, values) =>
     message.replace(PLACEHOLDER, (whole, name) => show(values[name]));
-  const t = (key, values) => i18n.t(key, values);
+  const plain = remembered((key) => i18n.t(key));
+  const t = (key, values) => (values ? i18n.t(key, values) : plain(key));
   t.language = language;
   t.has = (key) =>
     key

@@ -38,8 +38,8 @@ export function Composer({ composer, onSent }) {
     onSent();
     if (!written.trim()) return;
     const queued = composer.send(written.trim());
-    input.current.clear();
     input.current.focus();
+    input.current.clear();
     track("");
     if (!(await queued)) {
       track(written + text.current);

@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, Platform, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, size, space, themed } from "../../assets/theme";
 import { Button } from "../Button";
@@ -134,6 +134,8 @@ export function MessageList({
         renderItem={renderRow}
         initialNumToRender={ROWS_ON_A_SCREEN}
         windowSize={5}
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={16}
         maintainVisibleContentPosition={HOLD_PLACE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -160,6 +162,7 @@ export function MessageList({
             />
           ) : null
         }
+        style={styles.flow}
         contentContainerStyle={styles.content}
       />
       {unread.hidden && (
@@ -188,7 +191,15 @@ export function MessageList({
 
 const useStyles = themed((palette) => ({
   list: { flex: 1 },
-  content: { paddingTop: space.medium },
+  // A browser measures every child of a flex column again whenever one is added.
+  flow: Platform.select({
+    web: { display: "block", contain: "strict" },
+    default: {},
+  }),
+  content: {
+    paddingTop: space.medium,
+    ...Platform.select({ web: { display: "block" } }),
+  },
   olderEnd: { alignItems: "center", padding: space.gutter },
   jump: {
     position: "absolute",

@@ -7,6 +7,12 @@ import { TaskRow } from "./TaskRow";
 
 const ignore = () => {};
 
+export const StillCard = (props) => (
+  <Card>
+    <TaskRow {...props} />
+  </Card>
+);
+
 export const TaskCard = memo(function TaskCard(props) {
   const { task, onStatus } = props;
   const t = useT();
@@ -29,12 +35,10 @@ export const TaskCard = memo(function TaskCard(props) {
       onSwipe={onSwipe}
     >
       {(moving) => (
-        <Card>
-          <TaskRow
-            {...props}
-            {...(moving && { onOpen: ignore, onStatus: ignore })}
-          />
-        </Card>
+        <StillCard
+          {...props}
+          {...(moving && { onOpen: ignore, onStatus: ignore })}
+        />
       )}
     </RowSwipe>
   );

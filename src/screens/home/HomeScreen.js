@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useDeferredValue, useRef } from "react";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { LARGEST_BAR_TEXT, space } from "../../assets/theme";
@@ -17,6 +17,7 @@ import { deviceIsInJapanTime, japanDate } from "../../helpers/japanTime";
 import { useHome } from "../../hooks/home/useHome";
 import { useMe } from "../../hooks/useConnection";
 import { useMinute } from "../../hooks/useNow";
+import { usePainted } from "../../hooks/usePainted";
 import { partOfDay } from "../../rules/home";
 import { upcomingShifts } from "../../rules/shifts";
 import { OpenTasks, TodaysEvents, WaitingApprovals } from "./HomeSections";
@@ -63,7 +64,7 @@ function Greeting({ shifts = [], now, today, navigation }) {
 
 function Sections({ home: { events, tasks, approvals }, open, ...day }) {
   // Approvals start below the fold, so the first paint does not wait for them.
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
   const { navigation } = day;
   if (events.total + tasks.total + approvals.total === 0 && !events.unsure)
     return (

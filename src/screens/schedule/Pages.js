@@ -1,5 +1,5 @@
 import { memo, useDeferredValue } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { DayColumn } from "../../components/schedule/DayColumn";
 import { addDays, startOfWeek } from "../../helpers/japanTime";
 import { useWeek } from "../../hooks/schedule/useCalendar";
@@ -17,7 +17,7 @@ const Columns = memo(function Columns({
 });
 
 const Page = ({ shown, ...columns }) => (
-  <View style={shown ? styles.page : styles.hidden}>
+  <View style={[styles.page, !shown && styles.hidden]}>
     <Columns {...columns} />
   </View>
 );
@@ -38,5 +38,9 @@ export function Pages({ date, ...columns }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: "row" },
-  hidden: { display: "none" },
+  // Laid out ahead in the browser, where that is most of a step's cost.
+  hidden: Platform.select({
+    web: { position: "absolute", inset: 0, visibility: "hidden" },
+    default: { display: "none" },
+  }),
 });
