@@ -67,6 +67,39 @@ test("what one location's toast says does not follow to another", async ({
   expect(await toast.count()).toBe(0);
 });
 
+test("a reply that comes after a switch shows nothing, unless it is a failure, which names its location", async ({
+  phone,
+}) => {
+  await phone.signIn("yamato", "staff");
+  await phone.addLocation("sakura", "admin");
+  const held = [];
+  await phone.page.route("**/api/users/*", (route) =>
+    route.request().method() === "GET" ? route.fallback() : held.push(route),
+  );
+  await phone.openFromMore("Users");
+  for (const name of [/^試野 健/, /^仮屋 美咲/]) {
+    await phone.press(name);
+    await phone.press("Deactivate");
+    await phone.role("dialog", /^Deactivate/).waitFor();
+    await phone.press("Deactivate");
+    await phone.press("Back");
+  }
+  await phone.press("Back");
+  await phone.switchTo(YAMATO);
+
+  await held[0].fulfill({ status: 500, json: { error: "server_error" } });
+  const failure = phone.page.getByText(/^さくら.*: /);
+  await expect(failure).toBeVisible();
+  const answered = phone.page.waitForEvent(
+    "requestfinished",
+    (request) => request === held[1].request(),
+  );
+  await held[1].fallback();
+  await answered;
+  await phone.tab("More").click();
+  expect(await phone.page.getByText(/has been deactivated/).count()).toBe(0);
+});
+
 test("a slow count does not ask about one user over another's page", async ({
   phone,
 }) => {

@@ -1,6 +1,6 @@
 import { emailOf, PASSWORD } from "../testing/api.js";
 
-export const PHONE = {
+const PHONE = {
   viewport: { width: 390, height: 844 },
   locale: "en-US",
   timezoneId: "Asia/Tokyo",

@@ -56,16 +56,22 @@ const SILENT_FAILURES = ["signed_out", "cancelled"];
 // toast(text, action?), and toast.failure(error, module?) to word an error.
 export function useToast() {
   const t = useT();
-  const inVisit = Boolean(useContext(VisitContext));
+  const visit = useContext(VisitContext);
   return useMemo(() => {
-    const failure = (error, module) =>
-      !SILENT_FAILURES.includes(error.code) &&
-      showToast(inVisit, t.error(error.code, { module }));
-    return Object.assign((text, action) => showToast(inVisit, text, action), {
-      failure,
-    });
-  }, [t, inVisit]);
+    // A reply can come after its location was left. Only a failure is then worth telling, with the location's name.
+    const hasLeft = () => visit && visit.connection.cache !== visit.cache;
+    function toast(text, action) {
+      if (!hasLeft()) showToast(Boolean(visit), text, action);
+    }
+    function failure({ code }, module) {
+      if (SILENT_FAILURES.includes(code)) return;
+      const text = t.error(code, { module });
+      if (hasLeft()) showToast(false, `${visit.location.name}: ${text}`);
+      else toast(text);
+    }
+    return Object.assign(toast, { failure });
+  }, [t, visit]);
 }
 
 // A toast's words and action belong to the location that raised it, so it leaves with that location.
-export const hideUndo = () => belongsToVisit && Toast.hide();
+export const hideVisitToast = () => belongsToVisit && Toast.hide();

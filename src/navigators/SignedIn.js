@@ -12,7 +12,7 @@ import { FrameContext } from "../components/Screen";
 import { useFrame } from "../hooks/locations/useFrame";
 import { useLinkTarget } from "../hooks/locations/useLinks";
 import { useConnection, VisitContext } from "../hooks/useConnection";
-import { hideUndo } from "../hooks/useFeedback";
+import { hideVisitToast } from "../hooks/useFeedback";
 import { useShowRoute } from "../hooks/useShownRoute";
 import { reportScreen } from "../platform/crashReports";
 import { screenLayout, stackOptions } from "../platform/stacking";
@@ -99,7 +99,7 @@ export function SignedIn(props) {
     const timer = setTimeout(visit.connection.prefetch, PREFETCH_DELAY);
     return () => {
       clearTimeout(timer);
-      hideUndo();
+      hideVisitToast();
     };
   }, [visit]);
 

@@ -45,7 +45,7 @@ function pngChunk(type, data) {
 }
 
 // `boxes` are [rrggbb, x, y, width, height], painted in order over the first one's colour.
-export function pngOf(width, height, boxes) {
+function pngOf(width, height, boxes) {
   const colours = [...new Set(boxes.map(([colour]) => colour))];
   const stride = width + 1;
   const rows = Buffer.alloc(stride * height);

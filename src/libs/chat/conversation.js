@@ -8,29 +8,26 @@ export const MESSAGE = "message";
 const RUN_GAP = 5 * MINUTE;
 
 // The same before and after the server confirms a message, so its row stays in place.
-export const keyOfMessage = ({ senderId, clientId }) =>
-  `${senderId}:${clientId}`;
-
-function oncePerObject(describe) {
-  const results = new WeakMap();
-  return (object, ...more) => {
-    if (!results.has(object)) results.set(object, describe(object, ...more));
-    return results.get(object);
-  };
-}
+const keyOfMessage = ({ senderId, clientId }) => `${senderId}:${clientId}`;
 
 const dayOf = ({ createdAt }) => japanDate(createdAt);
 
-export const unsentMessageOf = oncePerObject(
-  ({ clientId, payload, queuedAt, state, error }, senderId) => ({
-    ...payload,
-    clientId,
-    senderId,
-    createdAt: queuedAt,
-    state,
-    error,
-  }),
-);
+const unsentMessages = new WeakMap();
+
+// An entry gives the same message each time, so its row is not drawn again.
+function unsentMessageOf(entry, senderId) {
+  const { clientId, payload, queuedAt: createdAt, state, error } = entry;
+  if (!unsentMessages.has(entry))
+    unsentMessages.set(entry, {
+      ...payload,
+      clientId,
+      senderId,
+      createdAt,
+      state,
+      error,
+    });
+  return unsentMessages.get(entry);
+}
 
 export const isMessageFor = (roomId, { kind, payload }) =>
   kind === MESSAGE && payload.roomId === roomId;
