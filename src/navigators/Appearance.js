@@ -1,23 +1,31 @@
 import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { TranslatorContext } from "../assets/locales";
 import { PaletteContext, size } from "../assets/theme";
 import { useAppearance } from "../hooks/usePreferences";
 import { dressSystem, revealApp } from "../platform/shell";
 
-export function Appearance({ preferences, children }) {
-  const { t, palette } = useAppearance(preferences);
-  const { theme } = preferences;
-  useEffect(
-    () => dressSystem({ theme, language: t.language, dark: palette.dark }),
-    [theme, t, palette],
+// First among its siblings, so that the page's language and colours are set before anything is measured.
+function SystemDress({ theme, language, dark }) {
+  useLayoutEffect(
+    () => dressSystem({ theme, language, dark }),
+    [theme, language, dark],
   );
   useEffect(() => revealApp(), []);
+  return <StatusBar style={dark ? "light" : "dark"} />;
+}
+
+export function Appearance({ preferences, children }) {
+  const { t, palette } = useAppearance(preferences);
   return (
     <TranslatorContext value={t}>
       <PaletteContext value={palette}>
-        <StatusBar style={palette.dark ? "light" : "dark"} />
+        <SystemDress
+          theme={preferences.theme}
+          language={t.language}
+          dark={palette.dark}
+        />
         <View style={[styles.window, { backgroundColor: palette.backdrop }]}>
           <View style={styles.app}>{children}</View>
         </View>

@@ -18,14 +18,18 @@ addFont(
   { display: "block" },
 );
 
-// Each weight is 4.5 MB, so the first screen is drawn without waiting for them.
-export function revealApp() {
+function addTextFonts() {
   const weights = {
     400: require("@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf"),
     700: require("@expo-google-fonts/biz-udpgothic/700Bold/BIZUDPGothic_700Bold.ttf"),
   };
   for (const [weight, url] of Object.entries(weights))
     addFont("BIZ UDPGothic", url, { weight, display: "swap" });
+}
+
+// Each weight is 4.5 MB and adding one lays the page out again, so the first screen is painted first.
+export function revealApp() {
+  requestAnimationFrame(() => setTimeout(addTextFonts));
 }
 
 export function dressSystem({ language, dark }) {

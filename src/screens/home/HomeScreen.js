@@ -22,6 +22,7 @@ import { partOfDay } from "../../rules/home";
 import { upcomingShifts } from "../../rules/shifts";
 import { OpenTasks, TodaysEvents, WaitingApprovals } from "./HomeSections";
 
+const EVENTS_THAT_FILL_A_SCREEN = 4;
 const FIGURES = {
   notifications: { icon: "notifications-outline", tone: "soft" },
   events: { icon: "calendar-outline", tone: "blue" },
@@ -63,8 +64,9 @@ function Greeting({ shifts = [], now, today, navigation }) {
 }
 
 function Sections({ home: { events, tasks, approvals }, open, ...day }) {
-  // Approvals start below the fold, so the first paint does not wait for them.
+  // The first paint does not wait for what starts below the fold.
   const painted = usePainted();
+  const tasksInSight = events.items.length < EVENTS_THAT_FILL_A_SCREEN;
   const { navigation } = day;
   if (events.total + tasks.total + approvals.total === 0 && !events.unsure)
     return (
@@ -76,7 +78,9 @@ function Sections({ home: { events, tasks, approvals }, open, ...day }) {
   return (
     <>
       <TodaysEvents {...day} events={events} onSeeAll={open.events} />
-      <OpenTasks {...day} tasks={tasks} onSeeAll={open.tasks} />
+      {(painted || tasksInSight) && (
+        <OpenTasks {...day} tasks={tasks} onSeeAll={open.tasks} />
+      )}
       {painted && approvals.total > 0 && (
         <WaitingApprovals
           {...day}
