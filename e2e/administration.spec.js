@@ -88,7 +88,7 @@ test("a reply that comes after a switch shows nothing, unless it is a failure, w
   await phone.switchTo(YAMATO);
 
   await held[0].fulfill({ status: 500, json: { error: "server_error" } });
-  const failure = phone.page.getByText(/^さくら.*: /);
+  const failure = phone.page.getByText(/^サンプル介護 さくら苑: /);
   await expect(failure).toBeVisible();
   const answered = phone.page.waitForEvent(
     "requestfinished",

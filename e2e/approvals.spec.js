@@ -156,11 +156,12 @@ test("on a small phone, a double tap on Approve does not reach the Confirm that 
   const y = (approve.y + confirm.y + confirm.height) / 2;
   expect(y).toBeGreaterThan(approve.y);
 
-  await phone.page.clock.setFixedTime(Date.now());
-  await phone.page.mouse.dblclick(confirm.x + confirm.width / 2, y, {
-    delay: 50,
-  });
-  await phone.page.clock.setFixedTime(Date.now() + 1000);
+  const aWhileAgo = Date.now() / 1000 - 1;
+  for (const delay of [0, 0.2])
+    await phone.tapAt(
+      { x: confirm.x + confirm.width / 2, y },
+      aWhileAgo + delay,
+    );
   await phone.field("Comment").fill("確認しました");
   await phone.press("Confirm");
   await expect

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { DOUBLE_TAP_TIME } from "../src/components/doubleTap.js";
 import { emailOf, PASSWORD } from "../testing/api.js";
 
 const PHONE = {
@@ -67,6 +69,7 @@ export async function openPhone(
   context.on("request", checkAddress);
   page.on("websocket", checkAddress);
 
+  let pressedAt = 0;
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   const phone = {
     page,
@@ -80,7 +83,28 @@ export async function openPhone(
       page.getByText(text, { exact: true }).filter({ visible: true }),
     tab: (name) =>
       page.getByRole("tab", { name: new RegExp(`^${name}( \\d+)?$`) }),
-    press: (name) => phone.button(name).last().click(),
+    // A dialog takes a press that comes too soon for the second half of a double tap.
+    async press(name) {
+      const button = phone.button(name).last();
+      if (
+        await button.evaluate((each) => Boolean(each.closest("[role=dialog]")))
+      )
+        await sleep(Math.max(0, pressedAt + DOUBLE_TAP_TIME - Date.now()));
+      await button.click();
+      pressedAt = Date.now();
+    },
+    // The tap carries its own time, in seconds, so a slow machine cannot pull two apart.
+    async tapAt(point, timestamp) {
+      const input = await context.newCDPSession(page);
+      for (const type of ["mousePressed", "mouseReleased"])
+        await input.send("Input.dispatchMouseEvent", {
+          ...point,
+          type,
+          timestamp,
+          button: "left",
+          clickCount: 1,
+        });
+    },
     goOffline: () => setSignal(false),
     goOnline: () => setSignal(true),
     restart: () => page.goto("/"),

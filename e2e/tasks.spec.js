@@ -173,16 +173,9 @@ test("a double tap ticks one task, not also the one that takes its place", async
   await phone.openFromMore("Tasks");
   await phone.button("Mark as done: A").hover();
   const { x, y } = await phone.button("Mark as done: A").boundingBox();
-  // The taps carry their own times, so a slow machine cannot pull them apart.
-  const input = await phone.context.newCDPSession(phone.page);
   const start = Date.now() / 1000;
-  async function tapAfter(seconds) {
-    for (const type of ["mousePressed", "mouseReleased"])
-      await input.send("Input.dispatchMouseEvent", {
-        ...{ type, x: x + 22, y: y + 22, button: "left", clickCount: 1 },
-        timestamp: start + seconds,
-      });
-  }
+  const tapAfter = (seconds) =>
+    phone.tapAt({ x: x + 22, y: y + 22 }, start + seconds);
 
   await tapAfter(0);
   await expectCounts(phone, "Done 1");

@@ -75,6 +75,7 @@ export function Dialog({
         <View style={styles.buttons}>
           <Button
             inBar
+            firstTapOnly
             kind="secondary"
             title={cancel ?? t("common.cancel")}
             onPress={onClose}
@@ -82,6 +83,7 @@ export function Dialog({
           />
           <Button
             inBar
+            firstTapOnly
             kind={danger ? "danger" : "primary"}
             title={action ?? t("common.confirm")}
             busy={busy}

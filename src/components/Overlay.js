@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Modal, Platform, Pressable, View } from "react-native";
 import { size, themed } from "../assets/theme";
 import { KeyboardAvoidingView } from "../platform/keyboard";
-
-const DOUBLE_TAP = 400;
+import { DOUBLE_TAP_TIME } from "./doubleTap";
 
 // The second half of a double tap on whatever opened the overlay lands here, and must not close it.
 function Scrim({ onPress }) {
@@ -14,7 +13,7 @@ function Scrim({ onPress }) {
       aria-hidden
       tabIndex={-1}
       style={styles.scrim}
-      onPress={() => Date.now() - shownAt > DOUBLE_TAP && onPress()}
+      onPress={() => Date.now() - shownAt > DOUBLE_TAP_TIME && onPress()}
     />
   );
 }

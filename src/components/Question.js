@@ -26,6 +26,7 @@ export function Question({ options, value, onAnswer, ...question }) {
       {options.map((option) => (
         <Row
           key={String(option.value)}
+          firstTapOnly
           title={option.title}
           subtitle={option.subtitle}
           color={option.danger ? "danger" : undefined}

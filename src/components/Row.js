@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native";
 import { hasLargeText, size, space, themed } from "../assets/theme";
+import { watchingTaps } from "./doubleTap";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -20,6 +21,7 @@ export function Row({
   lines = hasLargeText() ? 4 : 2,
   label,
   role = "button",
+  firstTapOnly,
   onPress,
   ...props
 }) {
@@ -62,7 +64,7 @@ export function Row({
           {...props}
           role={role}
           aria-label={label}
-          onPress={onPress}
+          onPress={watchingTaps(onPress, firstTapOnly)}
           style={({ pressed }) => [main, pressed && styles.pressed]}
         >
           {content}

@@ -1,10 +1,13 @@
 import { Pressable, StyleSheet } from "react-native";
+import { watchingTaps } from "./doubleTap";
 
 export function Tappable({
   role = "button",
   label,
   style,
   disabled,
+  firstTapOnly,
+  onPress,
   ...props
 }) {
   return (
@@ -13,6 +16,7 @@ export function Tappable({
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={watchingTaps(onPress, firstTapOnly)}
       style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
     />
   );

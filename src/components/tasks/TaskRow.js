@@ -11,19 +11,6 @@ import { Row, Wrap } from "../Row";
 import { Text } from "../Text";
 import { STATUS_LOOKS, STATUS_MOVES } from "./statusLooks";
 
-const DOUBLE_TAP = 400;
-let lastTap = {};
-
-// A changed task leaves at once, so the second half of a double tap lands on the next one.
-function repeatsLastTap({ timeStamp, nativeEvent } = {}) {
-  const pageY = nativeEvent?.pageY;
-  const repeats =
-    Math.abs(timeStamp - lastTap.timeStamp) < DOUBLE_TAP &&
-    Math.abs(pageY - lastTap.pageY) < size.target / 2;
-  if (!repeats) lastTap = { timeStamp, pageY };
-  return repeats;
-}
-
 function DueDate({ task, today }) {
   const t = useT();
   const style = task.dueDate.startsWith(today.slice(0, 4))
@@ -59,7 +46,8 @@ export const TaskRow = memo(function TaskRow({
   const { main, other } = STATUS_MOVES[task.status];
   const moveTo = (status) => ({
     label: t(`tasks.moveTo.${status}`, { title: task.title }),
-    onPress: (tap) => repeatsLastTap(tap) || onStatus(task, status),
+    firstTapOnly: true,
+    onPress: () => onStatus(task, status),
   });
   const tick = onStatus ? (
     <IconButton

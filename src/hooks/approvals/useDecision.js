@@ -8,23 +8,6 @@ import { useDraftKeeper } from "../useDraft";
 import { useToast } from "../useFeedback";
 import { useApplicationWrite } from "./useApplicationWrite";
 
-const DOUBLE_TAP = { time: 400, distance: 24 };
-
-const touchOf = (event) => ({
-  at: Date.now(),
-  x: event?.nativeEvent?.pageX,
-  y: event?.nativeEvent?.pageY,
-});
-
-// On a small screen, or with large text, the dialog's buttons come up under the finger that opened it.
-function isDoubleTap(first, event) {
-  const { at, x, y } = touchOf(event);
-  return (
-    at - first.at < DOUBLE_TAP.time &&
-    Math.hypot(x - first.x, y - first.y) < DOUBLE_TAP.distance
-  );
-}
-
 // A comment stays on the device until the application shows it as sent, or its author discards it.
 function useComment(application) {
   const me = useMe();
@@ -63,7 +46,7 @@ export function useDecision(application, onDecided) {
   const isOpenStep =
     Boolean(asked) && may("decide", me, application, asked.step);
 
-  function ask(decision, event) {
+  function ask(decision) {
     if (!connection.isOnline()) {
       connection.checkOnline();
       toast.failure(noAnswer());
@@ -72,15 +55,10 @@ export function useDecision(application, onDecided) {
     sent.current = [];
     setProblem({});
     setOvertaken(false);
-    setAsked({
-      decision,
-      step: application.currentStep,
-      touch: touchOf(event),
-    });
+    setAsked({ decision, step: application.currentStep });
   }
 
-  async function confirm(event) {
-    if (isDoubleTap(asked.touch, event)) return;
+  async function confirm() {
     const { value, fields } = validate(newDecision, {
       ...asked,
       comment: comment.latest(),
@@ -117,9 +95,8 @@ export function useDecision(application, onDecided) {
         if (problem.comment) setProblem({});
       },
       onConfirm: confirm,
-      onClose(event) {
-        if (!write.busy && !isDoubleTap(asked.touch, event))
-          setAsked({ ...asked, closed: true });
+      onClose() {
+        if (!write.busy) setAsked({ ...asked, closed: true });
       },
       onGone: settle,
     },

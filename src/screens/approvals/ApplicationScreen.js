@@ -60,14 +60,10 @@ function useButtons(application, decision, navigation) {
       "approvals.reject",
       {
         kind: "dangerOutline",
-        onPress: (event) => decision.ask("reject", event),
+        onPress: () => decision.ask("reject"),
       },
     ],
-    [
-      "decide",
-      "approvals.approve",
-      { onPress: (event) => decision.ask("approve", event) },
-    ],
+    ["decide", "approvals.approve", { onPress: () => decision.ask("approve") }],
   ]
     .filter(([action]) => may(action, me, application))
     .map(([, title, props]) => (
