@@ -1,4 +1,5 @@
 import { readdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { ROOT, run } from "./setUp.js";
 
@@ -19,6 +20,15 @@ const files = FOLDERS.flatMap((folder) =>
 );
 
 // A zone far from Japan's shows any date that leans on the device's own.
-run(process.execPath, ["--test", "--test-reporter=spec", ...files], {
-  env: { TZ: "America/Los_Angeles" },
-});
+run(
+  process.execPath,
+  [
+    "--test",
+    "--test-reporter=spec",
+    `--test-concurrency=${availableParallelism()}`,
+    ...files,
+  ],
+  {
+    env: { TZ: "America/Los_Angeles" },
+  },
+);
