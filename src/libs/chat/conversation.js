@@ -7,7 +7,7 @@ export const MESSAGE = "message";
 
 const RUN_GAP = 5 * MINUTE;
 
-// The same before and after the server confirms a message, so its row stays in place.
+// The same before and after the server confirms a message, so it is never shown twice.
 const keyOfMessage = ({ senderId, clientId }) => `${senderId}:${clientId}`;
 
 const dayOf = ({ createdAt }) => japanDate(createdAt);

@@ -8,7 +8,8 @@ async function pick(name, instant) {
   await press(name);
   if (Platform.OS === "android") {
     const [picker] = DateTimePickerAndroid.open.mock.lastCall;
-    return act(() => picker.onValueChange({}, new Date(instant)));
+    act(() => picker.onValueChange({}, new Date(instant)));
+    return;
   }
   fireEvent(
     screen.UNSAFE_getByType("DateTimePicker"),
