@@ -65,7 +65,6 @@ export const en = {
     too_many_members: "A room can have up to 500 members.",
     not_found: "You are no longer in this room.",
     clipboard: "Could not copy. Please try again.",
-    link: "This link could not be opened.",
   },
 };
 
@@ -136,6 +135,5 @@ export const ja = {
     too_many_members: "ルームのメンバーは500名までです。",
     not_found: "このルームから退出しています。",
     clipboard: "コピーできませんでした。もう一度お試しください。",
-    link: "リンクを開けませんでした。",
   },
 };

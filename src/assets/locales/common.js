@@ -72,6 +72,7 @@ export const en = {
   roles: { staff: "Staff", approver: "Approver", admin: "Administrator" },
   errors: {
     network: "Needs connection",
+    link: "This link could not be opened.",
     unknown: "Something went wrong. Please try again.",
     server_error: "The server had a problem. Please try again in a moment.",
     bad_reply: "The server's answer could not be read. Please try again later.",
@@ -167,6 +168,7 @@ export const ja = {
   roles: { staff: "スタッフ", approver: "承認者", admin: "管理者" },
   errors: {
     network: "接続が必要です",
+    link: "リンクを開けませんでした。",
     unknown: "問題が発生しました。もう一度お試しください。",
     server_error:
       "サーバーでエラーが発生しました。しばらくしてからお試しください。",

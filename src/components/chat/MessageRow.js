@@ -3,38 +3,13 @@ import { Pressable, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, size, space, themed, usePalette } from "../../assets/theme";
 import { formatNearbyDay, formatTime } from "../../helpers/format";
-import { splitLinks } from "../../rules/chat";
+import { LinkedText } from "../LinkedText";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
 import { Avatar } from "../Tile";
 
 const AVATAR_SIZE = 34;
 const LARGEST_STAMP = 1.5;
-
-function Words({ body, ink, onLink, onLongPress }) {
-  const styles = useStyles();
-  return (
-    <Text type="row" {...ink}>
-      {splitLinks(body).map(({ text, isLink }, index) =>
-        isLink ? (
-          <Text
-            key={index}
-            type="row"
-            {...ink}
-            role="link"
-            onPress={() => onLink(text)}
-            onLongPress={onLongPress}
-            style={styles.link}
-          >
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
-}
 
 // The time beside a bubble is also the button for what a long press opens.
 function Stamp({ message: { state, createdAt }, mine, receipt, onPress }) {
@@ -173,10 +148,12 @@ export const MessageRow = memo(function MessageRow({
               onLongPress={showOptions}
               style={[styles.bubble, styles[look]]}
             >
-              <Words
-                body={message.body}
-                {...{ ink, onLink }}
-                onLongPress={showOptions}
+              <LinkedText
+                type="row"
+                text={message.body}
+                {...ink}
+                onLink={onLink}
+                onLinkLongPress={showOptions}
               />
             </Pressable>
           ) : null}
@@ -241,7 +218,6 @@ const useStyles = themed((palette) => ({
   waiting: own(palette.tones.accent.fill),
   refused: own(palette.tones.danger.fill),
   attachment: { minWidth: 200 },
-  link: { textDecorationLine: "underline" },
   stamp: {
     minWidth: size.target,
     minHeight: size.target,

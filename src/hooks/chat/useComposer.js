@@ -1,4 +1,4 @@
-import { useCallback, useState, useSyncExternalStore } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { useT } from "../../assets/locales";
 import {
   conversationOf,
@@ -9,7 +9,6 @@ import {
   TRAY_PREFIX,
 } from "../../libs/chat/conversation";
 import { copyText } from "../../platform/clipboard";
-import { openOutside } from "../../platform/links";
 import { useAttachments } from "../files/useAttachments";
 import { useConnection, useOutboxEntries } from "../useConnection";
 import { useDraftKeeper } from "../useDraft";
@@ -35,15 +34,6 @@ export function useComposer(roomId) {
         (error) => void toast.failure(error),
       ),
   };
-}
-
-export function useOpenLink() {
-  const toast = useToast();
-  return useCallback(
-    (url) =>
-      openOutside(url).catch(() => toast.failure({ code: "link" }, "chat")),
-    [toast],
-  );
 }
 
 export function useMessageActions() {

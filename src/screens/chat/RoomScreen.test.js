@@ -4,12 +4,12 @@ import { addHistory, numberedLines, talker } from "../../../testing/chat";
 import { press, signIn, startApp, type } from "../../../testing/native/app";
 import { until } from "../../../testing/until";
 import { openOutside } from "../../platform/links";
-import { splitLinks } from "../../rules/chat";
+import { splitLinks } from "../../helpers/links";
 
 // Each render of a row splits its text once, which makes renders countable.
-jest.mock("../../rules/chat", () => {
-  const rules = jest.requireActual("../../rules/chat");
-  return { ...rules, splitLinks: jest.fn(rules.splitLinks) };
+jest.mock("../../helpers/links", () => {
+  const links = jest.requireActual("../../helpers/links");
+  return { ...links, splitLinks: jest.fn(links.splitLinks) };
 });
 jest.mock("../../platform/links", () => ({
   ...jest.requireActual("../../platform/links"),

@@ -1,8 +1,9 @@
 import { useCallback, useState } from "react";
 import { MessageRow } from "../../components/chat/MessageRow";
 import { MessageSheet } from "../../components/chat/MessageSheet";
-import { useMessageActions, useOpenLink } from "../../hooks/chat/useComposer";
+import { useMessageActions } from "../../hooks/chat/useComposer";
 import { useToday } from "../../hooks/useNow";
+import { useOpenLink } from "../../hooks/useOpenLink";
 import { usePeople } from "../../hooks/usePeople";
 import { isReadBy } from "../../rules/chat";
 import { Attachment } from "../files/Attachment";

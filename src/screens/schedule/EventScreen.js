@@ -5,6 +5,7 @@ import { space } from "../../assets/theme";
 import { Button, IconButton } from "../../components/Button";
 import { Card, RowGroup, Section } from "../../components/Card";
 import { Icon } from "../../components/Icon";
+import { LinkedText } from "../../components/LinkedText";
 import { StaleNotice } from "../../components/PagedList";
 import { Row, Wrap } from "../../components/Row";
 import { Screen, ScrollBody } from "../../components/Screen";
@@ -15,18 +16,23 @@ import { deviceIsInJapanTime } from "../../helpers/japanTime";
 import { useDeleteEvent, useEvent } from "../../hooks/schedule/useEvents";
 import { useMe } from "../../hooks/useConnection";
 import { useToday } from "../../hooks/useNow";
+import { useOpenLink } from "../../hooks/useOpenLink";
 import { usePeople } from "../../hooks/usePeople";
 import { mayChangeEvent } from "../../rules/events";
 import { formatEventTime } from "../../rules/scheduleWording";
 
 const ATTENDEES_SHOWN = 8;
 
-const Fact = ({ icon, text, ...style }) => (
+const Fact = ({ icon, ...props }) => (
   <View style={styles.fact}>
     <Icon name={icon} size={20} color="accent" />
-    <Text selectable type="row" {...style} style={styles.factText}>
-      {text}
-    </Text>
+    <LinkedText
+      selectable
+      type="row"
+      {...props}
+      onLink={useOpenLink()}
+      style={styles.factText}
+    />
   </View>
 );
 

@@ -1,6 +1,7 @@
 import { useT } from "../../assets/locales";
 import { Button, IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { LinkedText } from "../../components/LinkedText";
 import { Notice } from "../../components/Notice";
 import { StaleNotice } from "../../components/PagedList";
 import { Pill } from "../../components/Pill";
@@ -15,6 +16,7 @@ import { useDeleteTask, useTask } from "../../hooks/tasks/useTask";
 import { useSetTaskStatus } from "../../hooks/tasks/useTaskStatus";
 import { useMe, useOnline } from "../../hooks/useConnection";
 import { useToday } from "../../hooks/useNow";
+import { useOpenLink } from "../../hooks/useOpenLink";
 import { usePeople } from "../../hooks/usePeople";
 import { mayChangeTask, mayDeleteTask, TASK_STATUSES } from "../../rules/tasks";
 
@@ -59,6 +61,7 @@ export function TaskScreen({ navigation, route: { params } }) {
   const today = useToday();
   const { find } = usePeople();
   const record = useTask(params.id);
+  const openLink = useOpenLink();
   const deletion = useDeleteTask();
   const changeable = record.data && mayChangeTask(me, record.data);
   return (
@@ -84,9 +87,12 @@ export function TaskScreen({ navigation, route: { params } }) {
                   {task.title}
                 </Text>
                 {task.description ? (
-                  <Text selectable type="row">
-                    {task.description}
-                  </Text>
+                  <LinkedText
+                    selectable
+                    type="row"
+                    text={task.description}
+                    onLink={openLink}
+                  />
                 ) : null}
                 <Status {...{ task, changeable }} unsent={record.unsent} />
               </Card>

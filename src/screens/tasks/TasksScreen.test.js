@@ -6,6 +6,12 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import { press, signIn, startApp, type } from "../../../testing/native/app";
 import { until } from "../../../testing/until";
+import { openOutside } from "../../platform/links";
+
+jest.mock("../../platform/links", () => ({
+  ...jest.requireActual("../../platform/links"),
+  openOutside: jest.fn(async () => {}),
+}));
 
 const swipe = ({ id }, translationX, state = State.END) =>
   fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
@@ -17,7 +23,10 @@ const swipe = ({ id }, translationX, state = State.END) =>
 test("a task is swiped offline, sent later, then edited and deleted", async () => {
   const { phone, standIn } = await startApp();
   const staff = await standIn.signIn("hajime", "staff");
-  const task = await staff.post("/tasks", { title: "点検" });
+  const task = await staff.post("/tasks", {
+    title: "点検",
+    description: "手順はhttps://example.com/aを参照",
+  });
   const onServer = () => staff.call("GET", `/tasks/${task.id}`);
   await signIn("hajime", "staff");
   await press(/^Open tasks/);
@@ -38,6 +47,8 @@ test("a task is swiped offline, sent later, then edited and deleted", async () =
   expect(patches).toHaveLength(1);
 
   await press(/^点検/);
+  await press("https://example.com/a", "link");
+  expect(openOutside).toHaveBeenCalledWith("https://example.com/a");
   await press("Edit");
   await type("Title", "設備点検");
   await press("Save");

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
 import fc from "fast-check";
-import { splitLinks } from "./chat.js";
+import { splitLinks } from "./links.js";
 
 const linksIn = (body) =>
   splitLinks(body)
