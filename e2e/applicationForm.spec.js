@@ -94,3 +94,35 @@ test("a receipt whose upload failed outlives a restart, and goes with the applic
   await phone.press("Submit");
   await expect(phone.button(/^経費精算.*Pending.*980円.*1 file/)).toBeVisible();
 });
+
+test("an unsent receipt stays within reach after its draft is deleted elsewhere", async ({
+  phone,
+  standIn,
+}) => {
+  await startExpenses(await approvalsOf(phone, "staff"));
+  await phone.field("内容").fill("タクシー代");
+  await phone.field("金額").fill("980");
+  await phone.press("Save draft");
+  await phone.press(/^経費精算.*Draft/);
+  await standIn.control("faults", {
+    method: "POST",
+    path: "/files",
+    status: 503,
+  });
+  await attachReceipt(phone);
+  await expect(phone.button(/^Retry/)).toBeVisible();
+  const staff = await standIn.signIn("sakura", "staff");
+  const [{ id }] = (await staff.get("/applications")).items;
+  await staff.call("DELETE", `/applications/${id}`);
+  expect((await staff.get("/applications")).items).toEqual([]);
+
+  await phone.restart();
+  await phone.tab("Approvals").click();
+  await phone.press(/^経費精算.*Not saved yet/);
+  await phone.press(/^Retry/);
+  await expect(phone.button(/^(PDF )?領収書\.pdf/)).toBeVisible();
+  await phone.press("Submit");
+  await expect(phone.text(/deleted/)).toBeVisible();
+  await phone.press("Submit");
+  await expect(phone.button(/^経費精算.*Pending.*980円.*1 file/)).toBeVisible();
+});

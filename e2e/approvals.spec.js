@@ -204,3 +204,29 @@ test.describe("when one person holds two steps", () => {
     await expect.poll(read).toMatchObject({ status: "approved" });
   });
 });
+
+test("a decision that hangs can be closed, is the only one, and tells its outcome", async ({
+  phone,
+  standIn,
+}) => {
+  const { application, read } = await waitingFor(phone, standIn);
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  await phone.page.route(`**/api/applications/${application.id}/*`, (route) =>
+    answered.then(() => route.continue()),
+  );
+  const dialog = phone.page.getByRole("dialog");
+  await phone.press("Approve");
+  await phone.press("Confirm");
+  const close = async () => {
+    await phone.press("Close");
+    await expect(dialog).toHaveCount(0);
+  };
+  await close();
+  await phone.press("Reject");
+  await expect(dialog.getByRole("heading")).toHaveText(/Approve/);
+  await close();
+  answer();
+  await expect(phone.text("Approved: 経費精算, 試野 健")).toBeVisible();
+  expect((await read()).actions).toHaveLength(1);
+});

@@ -27,6 +27,7 @@ export function DecisionDialog({
   return (
     <Dialog
       {...dialog}
+      cancel={dialog.busy ? t("common.close") : undefined}
       danger={rejecting}
       icon={rejecting ? "close-circle-outline" : "checkmark-circle-outline"}
       title={t(`approvals.questions.${decision}`)}

@@ -36,6 +36,20 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
   });
   useEffect(() => () => sayIfKept(), []);
 
+  const noteFiles = useEffectEvent(() => {
+    onEdit();
+    form.set({}).catch(({ code }) => setProblem({ failure: code }));
+  });
+  const { uploads } = connection.parts.files;
+  useEffect(() => {
+    let held = form.holdsFiles();
+    return uploads.subscribe(() => {
+      if (held === form.holdsFiles()) return;
+      held = !held;
+      noteFiles();
+    });
+  }, [form, uploads]);
+
   // `change` is a value, or a function of the present one.
   function set(name, change) {
     const value =

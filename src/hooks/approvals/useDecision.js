@@ -30,7 +30,8 @@ function useComment(application) {
 
 // The dialog is about one step, and closes when the application leaves that step, whoever moved it.
 // Only then is the outcome read from the record, so a reply, a lost reply and a race all end the same way.
-export function useDecision(application, onDecided) {
+// It can be closed while an answer is awaited, and the outcome then comes as a toast.
+export function useDecision(application, onDecided, moveOn) {
   const me = useMe();
   const toast = useToast();
   const connection = useConnection();
@@ -39,6 +40,7 @@ export function useDecision(application, onDecided) {
   const [problem, setProblem] = useState({});
   const [overtaken, setOvertaken] = useState(false);
   const sent = useRef([]);
+  const dismissed = useRef(false);
   const write = useApplicationWrite({
     quiet: true,
     send: (request, decision) => decide(request, me, application.id, decision),
@@ -47,6 +49,12 @@ export function useDecision(application, onDecided) {
     Boolean(asked) && may("decide", me, application, asked.step);
 
   function ask(decision) {
+    dismissed.current = false;
+    // One decision at a time: the one under way is shown again.
+    if (write.busy) {
+      setAsked(sent.current.at(-1));
+      return;
+    }
     if (!connection.isOnline()) {
       connection.checkOnline();
       toast.failure(noAnswer());
@@ -60,24 +68,32 @@ export function useDecision(application, onDecided) {
 
   async function confirm() {
     const { value, fields } = validate(newDecision, {
-      ...asked,
+      decision: asked.decision,
+      step: asked.step,
       comment: comment.latest(),
     });
     setProblem({ comment: fields?.comment });
     if (fields) return;
     sent.current.push(value);
-    const { failure, succeeded } = await write.run(value);
+    const { failure, succeeded, result } = await write.run(value);
     // The screen may have been left by now, and the comment would count as unsent for good.
     if (succeeded) comment.discard();
     if (failure) setProblem({ failure });
+    if (!dismissed.current) return;
+    if (failure) toast.failure({ code: failure }, "approvals");
+    if (succeeded) onDecided(value.decision, may("decide", me, result));
   }
 
   function settle() {
     setAsked(null);
-    if (isOpenStep) return;
-    if (sent.current.some((each) => isRecorded(me, application, each)))
-      onDecided(asked.decision, may("decide", me, application));
-    else setOvertaken(true);
+    if (isOpenStep || dismissed.current) return;
+    if (!sent.current.some((each) => isRecorded(me, application, each))) {
+      setOvertaken(true);
+      return;
+    }
+    const isMineAgain = may("decide", me, application);
+    onDecided(asked.decision, isMineAgain);
+    if (!isMineAgain) moveOn();
   }
 
   return {
@@ -86,7 +102,7 @@ export function useDecision(application, onDecided) {
     comment,
     dialog: asked && {
       decision: asked.decision,
-      visible: write.busy || (isOpenStep && !asked.closed),
+      visible: !asked.closed && (write.busy || isOpenStep),
       busy: write.busy,
       comment: comment.text,
       problem,
@@ -96,7 +112,8 @@ export function useDecision(application, onDecided) {
       },
       onConfirm: confirm,
       onClose() {
-        if (!write.busy) setAsked({ ...asked, closed: true });
+        dismissed.current = write.busy;
+        setAsked({ ...asked, closed: true });
       },
       onGone: settle,
     },

@@ -36,10 +36,15 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
   const kept = () => drafts.get(name());
   const typed = () => kept()?.values ?? saved;
 
+  // A saved draft's trays do not name its type, so without this record they would be out of reach once it is gone.
+  const holdsFiles = () =>
+    Boolean(id) &&
+    uploads.groups().some((group) => group.startsWith(`${name()}:`));
+
   const keep = (next, attempt) =>
     drafts.set(
       name(),
-      attempt || !sameValues(next, saved)
+      attempt || holdsFiles() || !sameValues(next, saved)
         ? { id, typeId, values: next, attempt }
         : undefined,
     );
@@ -105,6 +110,7 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
     name,
     restored: Boolean(kept()),
     values: typed,
+    holdsFiles,
     isUnsaved: () => Boolean(kept()),
     set: (changes) => keep({ ...typed(), ...changes }, kept()?.attempt),
     discard: () => discardForm(connection, { id, typeId }),

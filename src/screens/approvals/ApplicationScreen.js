@@ -125,11 +125,14 @@ function Detail({ record, navigation }) {
     const next = queue.next();
     if (next) navigation.setParams({ id: next.id });
   }
-  const decision = useDecision(application, (made, isMineAgain) => {
-    const words = { type: application.typeName, name: applicant.displayName };
-    toast(t(`approvals.done.${isMineAgain ? "yoursAgain" : made}`, words));
-    if (!isMineAgain) openNext();
-  });
+  const decision = useDecision(
+    application,
+    (made, isMineAgain) => {
+      const words = { type: application.typeName, name: applicant.displayName };
+      toast(t(`approvals.done.${isMineAgain ? "yoursAgain" : made}`, words));
+    },
+    openNext,
+  );
   const buttons = useButtons(application, decision, navigation);
 
   return (
