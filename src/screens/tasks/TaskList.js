@@ -72,7 +72,7 @@ export function TaskList({ list, status, searching, listKey, navigation }) {
       </View>
     );
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView testID="task-list">
       <PagedList
         key={listKey}
         cards
