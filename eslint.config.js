@@ -82,7 +82,7 @@ const TESTS = ["**/*.test.js"];
 export default [
   {
     ignores: [
-      "dist/",
+      "**/dist/",
       "android/",
       "ios/",
       "**/.expo/",
