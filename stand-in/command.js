@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
+import { DATABASE_FILE } from "./core/directory.js";
 import { readSampleSeed } from "./seed/sample.js";
 import { startStandIn } from "./server.js";
 
@@ -32,7 +33,7 @@ function readSeed(file) {
 // The stand-in erases folders of its own making, such as the demo's, so it never moves into one that holds other things.
 function isNewFolder(folder) {
   const names = existsSync(folder) ? readdirSync(folder) : [];
-  if (names.some((name) => existsSync(join(folder, name, "location.sqlite"))))
+  if (names.some((name) => existsSync(join(folder, name, DATABASE_FILE))))
     return false;
   if (names.every((name) => name.startsWith("."))) return true;
   throw new Error(

@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
+import { join } from "node:path";
 import test from "node:test";
-import { oldReplies, startOldStandIn } from "../testing/format1/index.js";
+import Database from "better-sqlite3";
+import {
+  copyOldData,
+  oldReplies,
+  startOldStandIn,
+} from "../testing/format1/index.js";
 import { upload } from "../testing/uploads.js";
+import { openDatabase } from "./core/database.js";
+import { modules } from "./modules.js";
 
 const RULES = "第1条 この規則は、職員の就業について定める。\n";
 
@@ -14,6 +22,9 @@ function likeOld(value, old) {
     Object.keys(old).map((name) => [name, likeOld(value[name], old[name])]),
   );
 }
+
+const columnsOf = (sqlite, table) =>
+  sqlite.pragma(`table_info(${table})`).map(({ name }) => name);
 
 test("a data folder at format 1 opens whole", async (t) => {
   const standIn = await startOldStandIn();
@@ -61,9 +72,50 @@ test("a data folder at format 1 opens whole", async (t) => {
     const found = async (path) => (await approver.get(path)).items.length;
     assert.deepEqual(
       await Promise.all(
-        ["/tasks?q=ますく", "/notes?q=内線", "/files?q=規則"].map(found),
+        [
+          "/tasks?q=ますく",
+          "/notes?q=内線",
+          "/files?q=規則",
+          "/applications?box=to-approve&q=たくしー",
+        ].map(found),
       ),
-      [1, 1, 1],
+      [1, 1, 1, 1],
     );
   });
+});
+
+test("keys that an older folding made are all made again", () => {
+  const file = join(copyOldData(), "sakura/location.sqlite");
+  const old = new Database(file);
+  old.function(
+    "search_key",
+    { deterministic: true, varargs: true },
+    () => "ー",
+  );
+  const tables = old
+    .prepare(
+      "SELECT m.name FROM sqlite_master m, pragma_table_xinfo(m.name) c WHERE m.type = 'table' AND c.name = 'searchKey' AND c.hidden",
+    )
+    .pluck()
+    .all();
+  for (const table of tables)
+    assert.ok(
+      old
+        .prepare(
+          `REPLACE INTO ${table} SELECT ${columnsOf(old, table)} FROM ${table}`,
+        )
+        .run().changes,
+      table,
+    );
+  old.close();
+
+  const db = openDatabase(file, modules);
+  assert.deepEqual(
+    tables.filter((table) =>
+      db.get(`SELECT 1 FROM ${table} WHERE searchKey = 'ー'`),
+    ),
+    [],
+  );
+  assert.equal(db.value("PRAGMA integrity_check"), "ok");
+  db.close();
 });

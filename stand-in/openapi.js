@@ -36,12 +36,21 @@ function parametersOf(route) {
   ];
 }
 
+function withFilePart({ properties, required, ...schema }) {
+  const file = { ...text, contentMediaType: "application/octet-stream" };
+  return {
+    ...schema,
+    properties: { ...properties, file },
+    required: [...required, "file"],
+  };
+}
+
 function requestBodyOf({ body, receive }) {
   if (!body) return undefined;
   return {
     required: true,
     content: receive
-      ? { "multipart/form-data": { schema: jsonSchema(body) } }
+      ? { "multipart/form-data": { schema: withFilePart(jsonSchema(body)) } }
       : json(jsonSchema(body)),
   };
 }
@@ -51,6 +60,7 @@ function operationOf(route) {
     ? v.looseObject({
         items: v.array(route.reply),
         nextCursor: v.nullable(v.string()),
+        ...route.replyExtras,
       })
     : route.reply;
   return {

@@ -70,7 +70,7 @@ function parseError(text) {
   try {
     return JSON.parse(text);
   } catch {
-    return undefined;
+    return text;
   }
 }
 

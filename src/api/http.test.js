@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 import test from "node:test";
 import { createHttp, path } from "./http.js";
 import { listPeople } from "./people.js";
+import { findLocation, logIn } from "./sessions.js";
 
 async function answeringWith(t, status, body) {
   const server = createServer((request, reply) =>
@@ -34,6 +35,19 @@ for (const status of [200, 401, 403, 404]) {
     });
   });
 }
+
+for (const body of ["", '{"message":"No"}'])
+  test(`a refusal whose body is '${body}' keeps its meaning`, async (t) => {
+    for (const [status, call, code] of [
+      [404, (request) => findLocation(request, "zzz999"), "not_found"],
+      [401, listPeople, "session_expired"],
+      [401, (request) => logIn(request, {}), "invalid_credentials"],
+      [422, listPeople, "unknown"],
+    ]) {
+      const { request } = await answeringWith(t, status, body);
+      await assert.rejects(call(request), { code, status });
+    }
+  });
 
 test("a gateway's error page is a server error", async (t) => {
   const { request } = await answeringWith(t, 502, "<html>Bad gateway</html>");

@@ -6,7 +6,16 @@ export const findLocation = (request, code, signal) =>
   request({ url: path`/locations/${code}`, signal, reply: locationRecord });
 
 export const logIn = (request, data) =>
-  request({ method: "POST", url: "/auth/login", data, reply: grantRecord });
+  request({
+    method: "POST",
+    url: "/auth/login",
+    data,
+    reply: grantRecord,
+  }).catch((error) => {
+    // There is no session yet, so a 401 with no name of its own is about the password.
+    if (error.code === "session_expired") error.code = "invalid_credentials";
+    throw error;
+  });
 
 export const startDemo = (request, signal) =>
   request({

@@ -14,6 +14,7 @@ import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+import { spoken } from "./wording";
 
 export function Header({
   title,
@@ -65,9 +66,11 @@ export function Header({
       )}
     </View>
   );
-  const hint = [location?.name, othersWaiting && t("locations.othersWaiting")]
-    .filter(Boolean)
-    .join(t("common.separator"));
+  const hint = spoken(
+    t,
+    location?.name,
+    othersWaiting && t("locations.othersWaiting"),
+  );
   return (
     <View style={[styles.header, { paddingTop: insets.top + space.tiny }]}>
       <View style={styles.buttons}>

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useT } from "../assets/locales";
 import { space } from "../assets/theme";
+import { needsTelling } from "../helpers/errors";
 import { Button } from "./Button";
 import { Calm } from "./Calm";
 import { Notice } from "./Notice";
@@ -36,10 +37,10 @@ function Placeholder({ list, empty, searching }) {
   );
 }
 
-// The Offline bar already explains a missing network; any other failure behind cached rows is said here.
+// A failure behind cached rows.
 export function StaleNotice({ error, onRetry }) {
   const t = useT();
-  if (!error || error.code === "network") return null;
+  if (!needsTelling(error)) return null;
   return (
     <Notice tone="warning" text={t.error(error.code)}>
       <Button
@@ -66,7 +67,7 @@ export function PagedList({
     useBottomInset() + (floatingButton ? ROOM_FOR_BUTTON : space.gutter);
   return (
     <View style={styles.list}>
-      {list.loaded && list.error && list.error.code !== "network" && (
+      {list.loaded && needsTelling(list.error) && (
         <View style={styles.notice}>
           <StaleNotice error={list.error} onRetry={list.refresh} />
         </View>

@@ -11,6 +11,7 @@ import { Row } from "./Row";
 import { Sheet } from "./Sheet";
 import { SearchField } from "./TextField";
 import { Avatar } from "./Tile";
+import { nameAmong } from "./wording";
 
 // `people` is what usePeople returns. `onChoose` gets a list of ids: one, or with `multiple` any number.
 export function PeopleSheet({ visible, title, onClose, ...picker }) {
@@ -50,11 +51,7 @@ function PeoplePicker({
       <Row
         role={multiple ? "checkbox" : "radio"}
         aria-checked={isChosen}
-        title={
-          person.id === people.myId
-            ? t("common.people.me", { name: person.displayName })
-            : person.displayName
-        }
+        title={nameAmong(t, people, person)}
         subtitle={person.departmentName ?? t("common.people.noDepartment")}
         leading={<Avatar person={person} />}
         trailing={

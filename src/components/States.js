@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useT } from "../assets/locales";
 import { radius, size, space, themed } from "../assets/theme";
+import { isGone, isUnanswered } from "../helpers/errors";
 import { Button } from "./Button";
 import { Text } from "./Text";
 import { Tile } from "./Tile";
@@ -30,7 +31,7 @@ export function FailedState({ error, onRetry }) {
     kind: "secondary",
     onPress: () => onRetry(),
   };
-  if ([403, 404].includes(error.status)) {
+  if (isGone(error)) {
     return (
       <EmptyState
         icon="eye-off-outline"
@@ -40,7 +41,7 @@ export function FailedState({ error, onRetry }) {
       />
     );
   }
-  if (error.code === "network") {
+  if (isUnanswered(error)) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

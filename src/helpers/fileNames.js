@@ -1,8 +1,9 @@
-import { countBytes } from "./typedInput.js";
+import { countBytes, narrow } from "./typedInput.js";
 
 export const NAME_BYTES = 255;
 
-const EXTENSION = /(?!^)\.[A-Za-z0-9]{1,10}$/;
+// Digits alone end a date or a version: 議事録 2024.10.15.
+const EXTENSION = /(?!^)\.(?!\d+$)[A-Za-z0-9]{1,10}$/;
 // NFC would rewrite the compatibility kanji that people's names are spelt with.
 const COMPOSABLE = /[^\uF900-\uFAFF\u{2F800}-\u{2FA1F}]+/gu;
 // Separators, control characters, the marks that reverse how a name reads, and half characters.
@@ -28,8 +29,7 @@ export function keepingExtension(typed, original) {
   const { extension } = splitName(original);
   const stemLength = Math.max(0, typed.length - extension.length);
   const typedToo =
-    typed.slice(stemLength).normalize("NFKC").toLowerCase() ===
-    extension.toLowerCase();
+    narrow(typed.slice(stemLength)).toLowerCase() === extension.toLowerCase();
   return (typedToo ? typed.slice(0, stemLength) : typed) + extension;
 }
 

@@ -43,9 +43,17 @@ test("composing leaves a name's own kanji and widths alone", () => {
 });
 
 test("a rename keeps the extension once", () => {
-  for (const typed of ["見積", "見積.pdf", "見積.PDF", "見積．ｐｄｆ"])
+  for (const typed of [
+    "見積",
+    "見積.pdf",
+    "見積.PDF",
+    "見積．ｐｄｆ",
+    "見積。pdf",
+  ])
     assert.equal(keepingExtension(typed, "a.pdf"), "見積.pdf");
   assert.equal(keepingExtension("v1.2", "README"), "v1.2");
+  assert.equal(keepingExtension("最終", "議事録 2024.10.15"), "最終");
+  assert.equal(keepingExtension("最終", "a.7z"), "最終.7z");
   assert.deepEqual(splitName(".env"), { stem: ".env", extension: "" });
 });
 

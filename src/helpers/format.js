@@ -2,6 +2,7 @@ import {
   calendarDay,
   daysBetween,
   inJapan,
+  inSameYear,
   japanDate,
   weekdayOf,
 } from "./japanTime.js";
@@ -44,11 +45,7 @@ export const formatDay = remembered((date, language, style = "compact") =>
 
 export const formatNearbyDay = (date, language, today) =>
   NEARBY_DAYS[language][daysBetween(today, date)] ??
-  formatDay(
-    date,
-    language,
-    date.slice(0, 4) === today.slice(0, 4) ? "compact" : "numeric",
-  );
+  formatDay(date, language, inSameYear(date, today) ? "compact" : "numeric");
 
 export const formatTime = remembered((instant) =>
   inJapan(instant).format("H:mm"),

@@ -48,3 +48,5 @@ export const isRealDate = (date) =>
 
 export const deviceIsInJapanTime = (instant) =>
   new Date(instant).getTimezoneOffset() === -JAPAN_OFFSET_HOURS * 60;
+
+export const inSameYear = (date, other) => date.startsWith(other.slice(0, 4));

@@ -1,5 +1,7 @@
 const LINK = /https?:\/\/[!#-;=?-[\]_a-z~]+/gi;
-const SENTENCE_MARKS = ".,:;!?'";
+const SENTENCE_MARKS = ".,:;!?'([";
+// The start of a note in brackets, as in a.pdf(2版).
+const UNCLOSED = /\([^()]*$|\[[^[\]]*$/;
 
 function withoutPunctuation(link) {
   const count = (letter) => link.split(letter).length;
@@ -21,7 +23,7 @@ export function splitLinks(body) {
   const parts = [];
   let position = 0;
   for (const match of body.matchAll(LINK)) {
-    const link = withoutPunctuation(match[0]);
+    const link = withoutPunctuation(match[0].replace(UNCLOSED, ""));
     if (link.endsWith("//")) continue;
     parts.push(
       { text: body.slice(position, match.index) },

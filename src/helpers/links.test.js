@@ -20,6 +20,10 @@ test("a link ends where the sentence takes over", () => {
       "http://example.com/b",
     ],
     ["https://example.com/aを見て", "https://example.com/a"],
+    ...["(最新版)", "(2版)", "[重要]", "([仮])"].map((note) => [
+      `https://example.com/a.pdf${note}`,
+      "https://example.com/a.pdf",
+    ]),
     ["See (https://example.com/a_(b)).", "https://example.com/a_(b)"],
     ['<a href="https://example.com">x</a>', "https://example.com"],
     ["javascript:alert(1) tel:000 https://..."],

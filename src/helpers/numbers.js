@@ -4,14 +4,15 @@ const PLAIN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/;
 const EXACT_DIGITS = 15;
 
 // Gives null for no value, and NaN for anything whose meaning would be a guess.
-export function readNumber(typed, unit = "円") {
+export function readNumber(typed, unit) {
   let text = typed
     .normalize("NFKC")
+    .toLowerCase()
     .trim()
     .replaceAll("、", ",")
     .replaceAll("。", ".");
   if (!text) return null;
-  const suffix = unit.normalize("NFKC");
+  const suffix = (unit || "円").normalize("NFKC").toLowerCase();
   if (text.endsWith(suffix)) text = text.slice(0, -suffix.length).trim();
   // On a receipt a dash closes the amount: ¥12,800-
   if (CURRENCY.test(text))

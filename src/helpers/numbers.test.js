@@ -35,6 +35,8 @@ test("numbers are read as people type them, and never guessed", () => {
 
 test("a field's own unit may follow the number, and no other", () => {
   assert.equal(readNumber("１．５日", "日"), 1.5);
+  assert.equal(readNumber("12ＫＭ", "km"), 12);
+  assert.equal(readNumber("12", ""), 12);
   assert.equal(readNumber("3円", "日"), NaN);
 });
 

@@ -14,6 +14,12 @@ test("search ignores width, case, kana form, spaces and name variants", () => {
     ["吉田", "𠮷田"],
     ["ＰＤＦ", "見積.pdf"],
     ["(株)", "㈱山田建設"],
+    ["4月〜6月", "4月～6月 実績.xlsx"],
+    ["Aー1", "A-1棟"],
+    ["03−1234", "03-1234"],
+    ["霞ケ関", "霞ヶ関"],
+    ["3カ月", "3ヵ月"],
+    ["葛城", "葛\u{E0100}城"],
   ];
   for (const [query, target] of matching)
     assert.ok(searchMatcher(query)(target), query);

@@ -1,7 +1,7 @@
-const DASHES = /[ー−‐‑‒–—―]/g;
+export const DASHES = /[ー−‐‑‒–—―]/g;
 const DEMO_IN_KANA = /^(でも|デモ)$/;
 
-const narrow = (text) =>
+export const narrow = (text) =>
   text.normalize("NFKC").trim().replace(DASHES, "-").replaceAll("。", ".");
 
 export function cleanCode(text) {

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { isGone } from "../libs/cache";
+import { isGone } from "../helpers/errors";
+import { itemsOf } from "../libs/pages";
 
 // A record that was deleted or became forbidden no longer shows from the cache.
 export function useRecord(query) {
@@ -20,13 +21,7 @@ export function usePagedList(query) {
   const data = isGone(error) ? undefined : cached;
   // A record that moved between two fetches can be on two pages.
   const items = useMemo(
-    () => [
-      ...new Map(
-        data?.pages
-          .flatMap((page) => page.items)
-          .map((item) => [item.id, item]),
-      ).values(),
-    ],
+    () => [...new Map(itemsOf(data).map((item) => [item.id, item])).values()],
     [data],
   );
 

@@ -1,4 +1,5 @@
 import { QueryClient } from "@tanstack/react-query";
+import { isGone } from "../helpers/errors.js";
 import { DAY, MINUTE } from "../helpers/japanTime.js";
 
 const SAVE_DELAY = 400;
@@ -14,8 +15,6 @@ const firstPages = (data) =>
         pageParams: data.pageParams.slice(0, PAGES_STORED),
       }
     : data;
-
-export const isGone = (error) => [403, 404].includes(error?.status);
 
 // The in-memory cache of the active location, mirrored to disk one query at a time.
 export async function openCache({ store, clock, storedForms }) {
@@ -146,10 +145,3 @@ export async function openCache({ store, clock, storedForms }) {
     },
   };
 }
-
-export const pagedQuery = (queryKey, loadPage) => ({
-  queryKey,
-  queryFn: ({ pageParam }) => loadPage(pageParam ?? undefined),
-  initialPageParam: null,
-  getNextPageParam: (page) => page.nextCursor,
-});

@@ -1,9 +1,12 @@
-import { isRefusal } from "../api/failure.js";
+import { Failure, isRefusal } from "../api/failure.js";
 import { createTurns } from "../helpers/inTurn.js";
 import { createSignal } from "../helpers/signal.js";
+import { countBytes } from "../helpers/typedInput.js";
 import { createRetry } from "./retry.js";
 
 const FAULTS_BEFORE_DISCARD = 5;
+// The outbox is one stored value, and must leave room for each entry's result.
+const FULL_AT_BYTES = 768 * 1024;
 
 export const isUnsent = (entry) => entry.state !== "confirmed";
 export const isStuck = (entry) =>
@@ -93,7 +96,11 @@ export function createOutbox({
         state: "waiting",
         serverFaults: 0,
       };
-      await change((list) => [...list, entry]);
+      await change((list) => {
+        if (countBytes(JSON.stringify(list)) > FULL_AT_BYTES)
+          throw new Failure("outbox_full");
+        return [...list, entry];
+      });
       if (!draining && !retry.isWaiting()) drain();
       return entry;
     },

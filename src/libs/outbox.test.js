@@ -4,7 +4,7 @@ import { phoneFor } from "../../testing/device.js";
 import { standInFor } from "../../testing/standIn.js";
 import { isDrained, loggedUpdates, queueStatus } from "../../testing/tasks.js";
 import { until } from "../../testing/until.js";
-import { isStuck } from "./outbox.js";
+import { isStuck, isUnsent } from "./outbox.js";
 
 async function withTasks(t, options) {
   const standIn = await standInFor(t);
@@ -129,4 +129,32 @@ test("when even the outbox cannot be written, the entry is refused and never sho
     code: "storage_full",
   });
   assert.deepEqual(connection.outbox.entries(), []);
+});
+
+test("a full outbox refuses more, and what it holds is still sent", async (t) => {
+  const { author, phone, connection } = await withTasks(t);
+  const people = (await author.get("/people")).items;
+  const room = await author.post("/rooms", {
+    name: "班",
+    memberIds: people.filter(({ active }) => active).map(({ id }) => id),
+  });
+  const queue = () =>
+    connection.outbox.add("message", {
+      roomId: room.id,
+      body: "あ".repeat(4000),
+    });
+  phone.setNetwork(false);
+  await assert.rejects(
+    async () => {
+      for (let count = 0; count < 100; count += 1) await queue();
+    },
+    { code: "outbox_full" },
+  );
+  const held = connection.outbox.entries().length;
+  // At a location that is not open, every entry keeps its result too.
+  await phone.workspace.leave();
+  phone.setNetwork(true);
+  await until(() => !connection.outbox.entries().some(isUnsent));
+  const { items } = await author.get(`/rooms/${room.id}/messages?limit=200`);
+  assert.equal(items.length, held);
 });

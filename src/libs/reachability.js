@@ -1,4 +1,4 @@
-import { isUnanswered } from "../api/failure.js";
+import { isUnanswered } from "../helpers/errors.js";
 import { createRetry } from "./retry.js";
 
 const STEADY_TIME = 30_000;

@@ -127,7 +127,6 @@ export function createSocket({ code, session, device }) {
     onFrame: frames.subscribe,
     onDrop: drops.subscribe,
     isReady: () => Boolean(line?.ready),
-    send,
     exchange,
     wake() {
       wanted = true;

@@ -39,7 +39,7 @@ test("it signs in first, and hears nothing before it is ready", async (t) => {
   const heard = [];
   socket.onFrame(({ type }) => heard.push(type));
   line.emit({ type: "changed" });
-  assert.throws(() => socket.send({ type: "read" }), { code: "network" });
+  await assert.rejects(socket.exchange({ type: "read" }), { code: "network" });
   line.accept();
   assert.deepEqual(
     [line.sent, heard],

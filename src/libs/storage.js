@@ -8,6 +8,7 @@ const CACHE = "cache:";
 // Android's AsyncStorage holds 6 MB in all and cannot read a row above 2 MB.
 const CACHE_BUDGET = 3 * 1024 * 1024;
 const LARGEST_CACHE_ENTRY = 768 * 1024;
+const LARGEST_OWN_ENTRY = 1900 * 1024;
 
 export const scopeOf = (code, userId) => `${code}:${userId}:`;
 
@@ -69,6 +70,13 @@ export function createStorage(disk) {
     }
   }
 
+  async function setOwn(key, value) {
+    const text = JSON.stringify({ format: FORMAT, value });
+    if (countBytes(text) > LARGEST_OWN_ENTRY)
+      throw new Failure("too_long_to_keep");
+    await setMakingRoom(key, text);
+  }
+
   async function setCached(key, entry) {
     const text = JSON.stringify({
       savedAt: entry.savedAt,
@@ -107,13 +115,7 @@ export function createStorage(disk) {
           readOwn(text),
         ]);
       },
-      write: (name, value) =>
-        change(() =>
-          setMakingRoom(
-            OWN + scope + name,
-            JSON.stringify({ format: FORMAT, value }),
-          ),
-        ),
+      write: (name, value) => change(() => setOwn(OWN + scope + name, value)),
       remove: (name) => change(() => remove([OWN + scope + name])),
       readCache: async () =>
         (await inTurn(() => entriesUnder(CACHE + scope))).flatMap(([, text]) =>

@@ -64,3 +64,12 @@ test("a newer format is refused, not misread", async () => {
     code: "newer_storage",
   });
 });
+
+test("a value that Android could not read back is refused, and the last one stays", async () => {
+  const store = openStorage().storage.scoped(scopeOf("a", "user"));
+  await store.write("draft", "下書き");
+  await assert.rejects(store.write("draft", japanese(2 * MEGABYTE)), {
+    code: "too_long_to_keep",
+  });
+  assert.equal(await store.read("draft"), "下書き");
+});

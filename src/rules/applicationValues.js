@@ -1,6 +1,6 @@
 import * as v from "valibot";
-import { readNumber } from "../helpers/numbers.js";
-import { atMost, date, id, TITLE_LIMIT, validate } from "./fields.js";
+import { formatNumber, readNumber } from "../helpers/numbers.js";
+import { date, id, TITLE_LIMIT, trimmedText, validate } from "./fields.js";
 
 export const ATTACHMENTS = { name: "_attachments", type: "file" };
 export const FILES_PER_FIELD = 20;
@@ -9,7 +9,7 @@ const LONG_TEXT_LIMIT = 4000;
 export const limitOf = ({ type }) =>
   ({ textarea: LONG_TEXT_LIMIT, file: FILES_PER_FIELD })[type] ?? TITLE_LIMIT;
 
-const text = (field) => v.pipe(v.string(), v.trim(), atMost(limitOf(field)));
+const text = (field) => trimmedText(limitOf(field));
 
 const fileIds = v.pipe(
   v.union([id, v.array(id)]),
@@ -24,7 +24,12 @@ const SCHEMAS = new Map(
     number: ({ unit }) =>
       v.pipe(
         v.union([v.string(), v.number()]),
-        v.transform((value) => readNumber(String(value), unit ?? undefined)),
+        v.transform((value) =>
+          readNumber(
+            typeof value === "number" ? formatNumber(value) : value,
+            unit,
+          ),
+        ),
         v.number("invalid_number"),
       ),
     date: () => date,

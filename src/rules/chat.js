@@ -1,10 +1,8 @@
 import * as v from "valibot";
-import { atMost, id, instant, TITLE_LIMIT } from "./fields.js";
+import { id, instant, TITLE_LIMIT, trimmedText } from "./fields.js";
 
 export const MESSAGE_LIMIT = 4000;
 export const MEMBER_LIMIT = 500;
-
-const trimmedText = (limit) => v.pipe(v.string(), v.trim(), atMost(limit));
 
 const personIds = v.pipe(
   v.array(id),

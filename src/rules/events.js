@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { addDays, instantAt, japanDate } from "../helpers/japanTime.js";
+import { compare } from "../helpers/order.js";
 import {
   id,
   instant,
@@ -97,8 +98,6 @@ export const withWholeDays = (event) =>
         ).toISOString(),
       }
     : event;
-
-const compare = (a, b) => Number(a > b) - Number(a < b);
 
 export const byStart = (a, b) =>
   compare(a.startAt, b.startAt) ||

@@ -22,6 +22,9 @@ export const instant = v.pipe(
 export const atMost = (limit) =>
   v.check((text) => countCharacters(text.trim()) <= limit, "too_long");
 
+export const trimmedText = (limit) =>
+  v.pipe(v.string(), v.trim(), atMost(limit));
+
 export const requiredText = (limit) =>
   v.pipe(v.string("required"), v.trim(), v.nonEmpty("required"), atMost(limit));
 

@@ -5,7 +5,8 @@ import {
   NAME_BYTES,
   safeName,
 } from "../helpers/fileNames.js";
-import { searchKey, searchMatcher } from "../helpers/search.js";
+import { compare } from "../helpers/order.js";
+import { searchMatcher, sortKey } from "../helpers/search.js";
 import { countBytes } from "../helpers/typedInput.js";
 import { id, instant } from "./fields.js";
 import { isAdmin } from "./people.js";
@@ -140,10 +141,8 @@ export function folderTree(folders) {
   return under(null, 0);
 }
 
-const compare = (a, b) => Number(a > b) - Number(a < b);
-
 const ORDERS = {
-  name: (a, b) => compare(searchKey(a.name), searchKey(b.name)),
+  name: (a, b) => compare(sortKey(a.name), sortKey(b.name)),
   newest: (a, b) => compare(b.createdAt, a.createdAt),
   largest: (a, b) => b.sizeBytes - a.sizeBytes,
 };

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { addDays, startOfWeek } from "../helpers/japanTime.js";
+import { compare } from "../helpers/order.js";
 import { searchMatcher } from "../helpers/search.js";
 import {
   date,
@@ -76,7 +77,6 @@ export function matchesTaskFilter(
   );
 }
 
-const compare = (a, b) => Number(a > b) - Number(a < b);
 const urgency = (task) => TASK_PRIORITIES.indexOf(task.priority);
 
 // The server's order too, so a task that is put back lands where the next fetch will have it.
@@ -85,8 +85,6 @@ export const byDueDate = (a, b) =>
   urgency(b) - urgency(a) ||
   compare(a.title, b.title) ||
   compare(a.id, b.id);
-
-export const byLatestChange = (a, b) => compare(b.updatedAt, a.updatedAt);
 
 export const isOverdue = ({ dueDate, status }, today) =>
   status !== "done" && (dueDate ?? NO_DUE_DATE) < today;

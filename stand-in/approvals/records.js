@@ -16,6 +16,8 @@ export const migrations = [
    CREATE INDEX actionsOfApprover ON approvalActions (approverId, at);
    CREATE TABLE applicationFiles (applicationId TEXT NOT NULL, fileId TEXT NOT NULL, PRIMARY KEY (applicationId, fileId));
    CREATE INDEX applicationsOfFile ON applicationFiles (fileId);`,
+  // A key's spaces keep its fields apart, so they must outlast the folding.
+  "UPDATE applications SET searchKey = replace(search_key(replace(searchKey, ' ', char(1))), char(1), ' ')",
 ];
 
 export const formOf = ({ id, name, fields, approverChain }) => ({

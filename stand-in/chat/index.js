@@ -1,3 +1,4 @@
+import { searchKeysAgain } from "../core/database.js";
 import { demo } from "./demo.js";
 import { UNREAD } from "./membership.js";
 import { messageFrames, messageRoutes } from "./messages.js";
@@ -17,6 +18,8 @@ export default {
      CREATE INDEX messagesWithFile ON messages (attachmentFileId) WHERE attachmentFileId IS NOT NULL;`,
     // A search reads the index alone, and visits only the rows that match.
     "CREATE INDEX wordsOfRoom ON messages (roomId, createdAt, searchKey)",
+    searchKeysAgain("rooms", "name"),
+    searchKeysAgain("messages", "body"),
   ],
   demo,
   dashboard: ({ db, user }) => ({

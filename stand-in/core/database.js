@@ -1,5 +1,5 @@
 import Database from "better-sqlite3";
-import { searchKey } from "../../src/helpers/search.js";
+import { searchKey, sortKey } from "../../src/helpers/search.js";
 
 const DECODERS = { BOOLEAN: Boolean, "JSON TEXT": JSON.parse };
 
@@ -25,6 +25,10 @@ function decoderFor(statement) {
     return row;
   };
 }
+
+// A migration: SQLite works a stored key out again when a column that it comes from is written.
+export const searchKeysAgain = (table, column) =>
+  `UPDATE ${table} SET ${column} = ${column}`;
 
 function migrate(sqlite, modules) {
   sqlite.exec(
@@ -52,6 +56,7 @@ export function openDatabase(file, modules) {
     { deterministic: true, varargs: true },
     searchKey,
   );
+  sqlite.function("sort_key", { deterministic: true }, sortKey);
   sqlite.transaction(migrate)(sqlite, modules);
 
   const statements = new Map();

@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { openDatabase } from "./database.js";
 
-const DATABASE_FILE = "location.sqlite";
+export const DATABASE_FILE = "location.sqlite";
 
 // Each location has a database and a folder of its own, and a route is handed only those.
 export function openDirectory({ folder, inMemory, modules }) {

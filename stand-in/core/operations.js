@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
 import { japanDate } from "../../src/helpers/japanTime.js";
+import { searchKeysAgain } from "./database.js";
 import { Refusal } from "./refusal.js";
 
 export const core = {
@@ -10,6 +11,7 @@ export const core = {
      CREATE TABLE operationLogs (id TEXT PRIMARY KEY, actorId TEXT NOT NULL, action TEXT NOT NULL, targetType TEXT NOT NULL,
        targetId TEXT NOT NULL, targetName TEXT, at TEXT NOT NULL,
        searchKey TEXT GENERATED ALWAYS AS (search_key(targetName)) STORED);`,
+    searchKeysAgain("operationLogs", "targetName"),
   ],
 };
 

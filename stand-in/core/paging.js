@@ -17,7 +17,13 @@ export const pageQuery = {
       v.transform((limit) => Math.min(limit, LARGEST_LIMIT)),
     ),
   ),
-  q: v.optional(v.pipe(v.string(), atMost(200))),
+  q: v.optional(
+    v.pipe(
+      v.string(),
+      atMost(200),
+      v.description("Words to search for; lists with no search ignore them"),
+    ),
+  ),
 };
 
 function readCursor(cursor, length) {

@@ -16,7 +16,11 @@ import { isLocked, mayRead } from "./attachments.js";
 import { requireFolder } from "./folders.js";
 import { receiveUpload, sendBytes, storedPath } from "./storage.js";
 
-const ORDERS = { name: "searchKey", newest: "createdAt", largest: "sizeBytes" };
+const ORDERS = {
+  name: "sort_key(name)",
+  newest: "createdAt",
+  largest: "sizeBytes",
+};
 
 // An attachment's name is as private as its message or application.
 const logged = (action) => (file) =>

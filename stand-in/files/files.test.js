@@ -2,7 +2,11 @@ import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
 import { request as httpRequest } from "node:http";
 import { test } from "node:test";
-import { FILE_LIMIT } from "../../src/rules/files.js";
+import {
+  FILE_LIMIT,
+  selectFiles,
+  selectFolders,
+} from "../../src/rules/files.js";
 import { standInFor } from "../../testing/standIn.js";
 import { until } from "../../testing/until.js";
 import { storedBytesAt, upload } from "../../testing/uploads.js";
@@ -95,6 +99,26 @@ test("lists sort and page within a folder, and search crosses folders", async (t
   assert.deepEqual(await names(`?cursor=${nextCursor}`), ["C.txt"]);
   assert.deepEqual(await names(`?folderId=${folderId}`), ["inner.txt"]);
   assert.equal((await names("?q=ＴＸＴ")).length, 4);
+});
+
+test("names sort by their numbers, on the server and on the device alike", async (t) => {
+  const { staff } = await setUp(t);
+  const inOrder = ["4月", "１０月", "11月", "第2回", "第10回"];
+  for (const name of inOrder.toReversed()) {
+    await upload(staff, name, "");
+    await staff.post("/folders", { name });
+  }
+  for (const [path, select] of [
+    ["/files", selectFiles],
+    ["/folders", selectFolders],
+  ]) {
+    const { items } = await staff.get(path);
+    for (const listed of [items, select(items.toReversed(), { sort: "name" })])
+      assert.deepEqual(
+        listed.map(({ name }) => name),
+        inOrder,
+      );
+  }
 });
 
 test("only the owner changes a file, and deleting removes its bytes", async (t) => {

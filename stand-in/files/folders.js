@@ -38,7 +38,7 @@ export const folderRoutes = [
     list: () => ({
       from: "folders",
       search: "searchKey",
-      orderBy: ["searchKey", "rowid"],
+      orderBy: ["sort_key(name)", "rowid"],
     }),
   },
   {

@@ -1,3 +1,4 @@
+import { searchKeysAgain } from "../core/database.js";
 import { demo } from "./demo.js";
 import { fileRoutes } from "./files.js";
 import { folderRoutes } from "./folders.js";
@@ -21,6 +22,14 @@ export default {
      CREATE TABLE uploads (userId TEXT NOT NULL, key TEXT NOT NULL, fileId TEXT, PRIMARY KEY (userId, key));`,
     `CREATE INDEX everyFileByDate ON files (createdAt) WHERE purpose = 'drive';
      CREATE INDEX everyFileBySize ON files (sizeBytes) WHERE purpose = 'drive';`,
+    searchKeysAgain("folders", "name"),
+    searchKeysAgain("files", "name"),
+    `DROP INDEX foldersInOrder;
+     DROP INDEX filesInOrder;
+     DROP INDEX filesOfEveryFolder;
+     CREATE INDEX foldersInOrder ON folders (sort_key(name));
+     CREATE INDEX filesInOrder ON files (folderId, sort_key(name)) WHERE purpose = 'drive';
+     CREATE INDEX filesOfEveryFolder ON files (sort_key(name)) WHERE purpose = 'drive';`,
   ],
   setUp,
   demo,

@@ -8,6 +8,7 @@ import {
   noteChanges,
   noteRecord,
 } from "../../src/rules/notes.js";
+import { searchKeysAgain } from "../core/database.js";
 import { laterThan } from "../core/operations.js";
 import { found, invalid, Refusal } from "../core/refusal.js";
 import { demo } from "./demo.js";
@@ -54,6 +55,7 @@ export default {
        body TEXT NOT NULL, searchKey TEXT GENERATED ALWAYS AS (search_key(title, body)) STORED);
      CREATE INDEX notesOfOwner ON notes (ownerId, updatedAt);
      CREATE INDEX notesInConflict ON notes (conflictOf) WHERE conflictOf IS NOT NULL;`,
+    searchKeysAgain("notes", "title"),
   ],
   demo,
   routes: [

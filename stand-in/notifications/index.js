@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import {
   notificationRecord,
   readAllRequest,
@@ -30,6 +31,7 @@ export default {
       path: "/notifications",
       summary: "My notifications, newest first, with the number unread",
       reply: notificationRecord,
+      replyExtras: { unread: v.number() },
       list: (context) => ({
         select:
           "*, (SELECT displayName FROM users WHERE users.id = actorId) AS actorName",

@@ -1,4 +1,5 @@
 import { personRecord } from "../../src/rules/people.js";
+import { searchKeysAgain } from "../core/database.js";
 import { invalid } from "../core/refusal.js";
 import { CAST, DEMO_DEPARTMENTS } from "../demo/cast.js";
 import { seed } from "./seed.js";
@@ -18,6 +19,8 @@ export default {
        role TEXT NOT NULL, departmentId TEXT, active BOOLEAN NOT NULL,
        searchKey TEXT GENERATED ALWAYS AS (search_key(displayName)) STORED);
      CREATE TABLE passwords (id TEXT PRIMARY KEY, hash TEXT NOT NULL);`,
+    searchKeysAgain("departments", "name"),
+    searchKeysAgain("users", "displayName"),
   ],
   seed,
   demo({ db }) {

@@ -11,6 +11,7 @@ import {
   taskChanges,
   taskRecord,
 } from "../../src/rules/tasks.js";
+import { searchKeysAgain } from "../core/database.js";
 import { laterThan } from "../core/operations.js";
 import { countOf, previewOf } from "../core/paging.js";
 import { allowed, found } from "../core/refusal.js";
@@ -70,6 +71,7 @@ export default {
        CASE priority WHEN 'high' THEN 0 WHEN 'normal' THEN 1 ELSE 2 END, title, id);
      CREATE INDEX tasksByChange ON tasks (status, updatedAt);
      CREATE INDEX tasksOfAssignee ON tasks (assigneeId);`,
+    searchKeysAgain("tasks", "title"),
   ],
   demo,
   dashboard: ({ db, user, today }) => ({
@@ -94,6 +96,7 @@ export default {
         scope: v.optional(v.picklist(TASK_SCOPES)),
       },
       reply: taskRecord,
+      replyExtras: { total: v.number() },
       list,
     },
     {

@@ -10,12 +10,16 @@ export const AN_HOUR_LATER = "2026-06-10T04:00:00.000Z";
 export const oldDevice = readJson("device.json");
 export const oldReplies = readJson("replies.json");
 
+export function copyOldData() {
+  const folder = scratchFolder();
+  cpSync(fixture("data"), folder, { recursive: true });
+  return folder;
+}
+
 export async function startOldStandIn(options) {
-  const dataFolder = scratchFolder();
-  cpSync(fixture("data"), dataFolder, { recursive: true });
   const standIn = await startTestStandIn({
     ...options,
-    dataFolder,
+    dataFolder: copyOldData(),
     seed: null,
   });
   await standIn.control("clock", { now: AN_HOUR_LATER });

@@ -83,6 +83,9 @@ export const en = {
     too_large: "This is too large to send.",
     storage_full:
       "This device's storage is full, so this was not saved. Free some space and try again.",
+    too_long_to_keep:
+      "This text is too long to keep on this device. Please shorten it.",
+    outbox_full: "Too much is waiting to be sent. Try again once it has gone.",
     newer_storage:
       "This data was saved by a newer version. Please update the app.",
     key_store:
@@ -180,6 +183,9 @@ export const ja = {
     too_large: "サイズが大きすぎて送信できません。",
     storage_full:
       "端末の空き容量が足りず、保存できませんでした。空きを増やしてからお試しください。",
+    too_long_to_keep:
+      "長すぎるため、この端末に保存できません。短くしてください。",
+    outbox_full: "送信待ちが多すぎます。送信が終わってからお試しください。",
     newer_storage:
       "新しいバージョンで保存されたデータです。アプリを更新してください。",
     key_store:

@@ -18,7 +18,6 @@ export const en = {
     message: "An administrator can add industry packages on the web.",
   },
   offline: "The page will show when you are back online.",
-  linkFailed: "No app on this device can open that link.",
   errors: {
     page_failed: "The page did not load. Please try again.",
     web_session_ended: "The page's sign-in has ended. Retry to sign in again.",
@@ -46,7 +45,6 @@ export const ja = {
     message: "業種別パッケージは、管理者がウェブ版から追加できます。",
   },
   offline: "接続が戻るとページが表示されます。",
-  linkFailed: "このリンクを開けるアプリがありません。",
   errors: {
     page_failed: "ページを表示できませんでした。もう一度お試しください。",
     web_session_ended:

@@ -1,8 +1,9 @@
 import { memo } from "react";
 import { useT } from "../../assets/locales";
-import { deviceIsInJapanTime, inJapan } from "../../helpers/japanTime";
+import { inJapan } from "../../helpers/japanTime";
 import { Row } from "../Row";
 import { Avatar } from "../Tile";
+import { withZone } from "../wording";
 
 const LOG = "administration.log";
 const SHORT_ID = 8;
@@ -32,11 +33,7 @@ export const OperationRow = memo(function OperationRow({ entry }) {
     <Row
       lines={0}
       title={sentenceOf(entry, t)}
-      subtitle={
-        deviceIsInJapanTime(entry.at)
-          ? time
-          : `${time} ${t("common.japanTime")}`
-      }
+      subtitle={withZone(t, time, entry.at)}
       leading={
         <Avatar
           person={{ id: entry.actorId, displayName: entry.actorName ?? "?" }}

@@ -7,6 +7,7 @@ import { LinkedText } from "../LinkedText";
 import { Tappable } from "../Tappable";
 import { Text } from "../Text";
 import { Avatar } from "../Tile";
+import { spoken } from "../wording";
 
 const AVATAR_SIZE = 34;
 const LARGEST_STAMP = 1.5;
@@ -20,9 +21,7 @@ function Stamp({ message: { state, createdAt }, mine, receipt, onPress }) {
   const statusColor = { waiting: "secondary", refused: "danger" }[state];
   return (
     <Tappable
-      label={[status, time, t("chat.options")]
-        .filter(Boolean)
-        .join(t("common.separator"))}
+      label={spoken(t, status, time, t("chat.options"))}
       onPress={onPress}
       style={[styles.stamp, mine && styles.ownStamp]}
     >

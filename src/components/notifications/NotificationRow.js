@@ -6,6 +6,7 @@ import { radius, themed } from "../../assets/theme";
 import { formatMoment } from "../../helpers/format";
 import { Row } from "../Row";
 import { Text } from "../Text";
+import { spoken } from "../wording";
 import { KindTile } from "./KindTile";
 
 export const NotificationRow = memo(function NotificationRow({
@@ -23,9 +24,13 @@ export const NotificationRow = memo(function NotificationRow({
     <Row
       title={title}
       subtitle={sentence}
-      label={[title, sentence, moment, unread && t("notifications.unread")]
-        .filter(Boolean)
-        .join(t("common.separator"))}
+      label={spoken(
+        t,
+        title,
+        sentence,
+        moment,
+        unread && t("notifications.unread"),
+      )}
       bold={unread}
       selected={unread}
       leading={<KindTile kind={notification.kind} />}

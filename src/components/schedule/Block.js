@@ -4,9 +4,10 @@ import { space, themed } from "../../assets/theme";
 import { formatDay, formatTime } from "../../helpers/format";
 import { formatClock, formatEventTime } from "../../rules/scheduleWording";
 import { Tappable } from "../Tappable";
+import { spoken } from "../wording";
 import { TIGHT_LINE } from "./gridMetrics";
 import { GridText } from "./GridText";
-import { eventTone, spoken } from "./wording";
+import { eventTone } from "./wording";
 
 const TITLE_LINE = 20;
 const PADDING = 5;

@@ -3,8 +3,9 @@ import { useT } from "../../assets/locales";
 import { size, space, usePalette } from "../../assets/theme";
 import { holidayName } from "../../helpers/holidays";
 import { Tappable } from "../Tappable";
+import { spoken } from "../wording";
 import { GridText } from "./GridText";
-import { eventTone, shiftWords, spoken } from "./wording";
+import { eventTone, shiftWords } from "./wording";
 
 const MOST_BARS = 2;
 

@@ -7,9 +7,9 @@ import { holidayName } from "../../helpers/holidays";
 import { calendarDay, weekdayOf } from "../../helpers/japanTime";
 import { kindOfDay } from "../../rules/calendar";
 import { Tappable } from "../Tappable";
+import { spoken } from "../wording";
 import { GridText } from "./GridText";
 import { useUnlessSwiping } from "./PageSwipe";
-import { spoken } from "./wording";
 
 const MOST_DOTS = 3;
 const CIRCLE = 30;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { space } from "../../assets/theme";
-import { MINUTE } from "../../helpers/japanTime";
+import { MINUTE, inSameYear } from "../../helpers/japanTime";
 import {
   lengthOf,
   moveEnd,
@@ -21,7 +21,7 @@ const QUICK_MINUTES = [30, 60, 120];
 
 function Moment({ side, shown, allDay, today, onChange, ...field }) {
   const t = useT();
-  const thisYear = shown.date.startsWith(today.slice(0, 4));
+  const thisYear = inSameYear(shown.date, today);
   return (
     <Field module="schedule" label={t(`schedule.fields.${side}`)} {...field}>
       <Wrap>

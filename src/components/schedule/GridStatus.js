@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useT } from "../../assets/locales";
 import { radius, space, themed } from "../../assets/theme";
+import { needsTelling } from "../../helpers/errors";
 import { Notice } from "../Notice";
 import { StaleNotice } from "../PagedList";
 import { Pill } from "../Pill";
@@ -9,7 +10,7 @@ import { Text } from "../Text";
 function Message({ week: { loaded, error, refresh }, empty }) {
   const styles = useStyles();
   const t = useT();
-  if (error && error.code !== "network")
+  if (needsTelling(error))
     return <StaleNotice error={error} onRetry={refresh} />;
   if (error && !loaded)
     return (

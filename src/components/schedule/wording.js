@@ -1,10 +1,8 @@
 import { isMyEvent } from "../../rules/events";
 import { formatClock, formatShiftHours } from "../../rules/scheduleWording";
+import { spoken } from "../wording";
 
 const NAMES_SHOWN = 3;
-
-export const spoken = (t, ...parts) =>
-  parts.filter(Boolean).join(t("common.separator"));
 
 export function nameList(t, people) {
   const names = spoken(

@@ -1,11 +1,12 @@
 import { useT } from "../../assets/locales";
 import { formatDay, formatMoment } from "../../helpers/format";
-import { daysBetween, deviceIsInJapanTime } from "../../helpers/japanTime";
+import { daysBetween, inSameYear } from "../../helpers/japanTime";
 import { isOverdue } from "../../rules/tasks";
 import { RowGroup } from "../Card";
 import { Pill } from "../Pill";
 import { Row } from "../Row";
 import { Avatar, Tile } from "../Tile";
+import { withZone } from "../wording";
 
 const PRIORITY_TONES = { low: "neutral", normal: "blue", high: "danger" };
 
@@ -37,7 +38,7 @@ export function TaskFacts({ task, today, assignee, creator }) {
             ? formatDay(
                 task.dueDate,
                 t.language,
-                task.dueDate.startsWith(today.slice(0, 4)) ? "heading" : "full",
+                inSameYear(task.dueDate, today) ? "heading" : "full",
               )
             : t("tasks.noDueDate")
         }
@@ -63,12 +64,11 @@ export function TaskFacts({ task, today, assignee, creator }) {
       />
       <Row
         leading={<Tile icon="time-outline" tone="neutral" />}
-        title={
-          formatMoment(task.updatedAt, t.language, today) +
-          (deviceIsInJapanTime(task.updatedAt)
-            ? ""
-            : ` ${t("common.japanTime")}`)
-        }
+        title={withZone(
+          t,
+          formatMoment(task.updatedAt, t.language, today),
+          task.updatedAt,
+        )}
         subtitle={t("tasks.fields.updatedAt")}
       />
     </RowGroup>

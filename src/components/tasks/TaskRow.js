@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { size, space } from "../../assets/theme";
 import { formatDay, formatNearbyDay } from "../../helpers/format";
+import { inSameYear } from "../../helpers/japanTime";
 import { isOverdue } from "../../rules/tasks";
 import { IconButton } from "../Button";
 import { Icon } from "../Icon";
@@ -13,9 +14,7 @@ import { STATUS_LOOKS, STATUS_MOVES } from "./statusLooks";
 
 function DueDate({ task, today }) {
   const t = useT();
-  const style = task.dueDate.startsWith(today.slice(0, 4))
-    ? "compact"
-    : "numeric";
+  const style = inSameYear(task.dueDate, today) ? "compact" : "numeric";
   if (isOverdue(task, today))
     return (
       <Text type="tag" color="danger">

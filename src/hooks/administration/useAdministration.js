@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { readUser, setUserActive } from "../../api/administration";
 import { useT } from "../../assets/locales";
+import { isGone } from "../../helpers/errors";
 import {
   departmentListQuery,
   operationListQuery,
   userListQuery,
   userQuery,
 } from "../../libs/administration/queries";
+import { listedUnder, newestCopy } from "../../libs/pages";
 import { useCache, useConnection } from "../useConnection";
 import { useAsk, useToast } from "../useFeedback";
 import { usePagedList, useRecord } from "../useServerData";
@@ -31,13 +33,10 @@ export function useManagedUser(id) {
   const connection = useConnection();
   const { client } = useCache();
   const record = useRecord(userQuery(connection, id));
-  const listed = () =>
-    client
-      .getQueriesData({ queryKey: ["user", "list"] })
-      .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? [])
-      .find((user) => user.id === id);
-  const refused = record.error?.status > 0;
-  return { ...record, data: record.data ?? (refused ? undefined : listed()) };
+  const listed = () => newestCopy(listedUnder(client, ["user", "list"]), id);
+  return isGone(record.error)
+    ? record
+    : { ...record, data: record.data ?? listed() };
 }
 
 export function useActiveSwitch() {

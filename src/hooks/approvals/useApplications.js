@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useSyncExternalStore } from "react";
-import { isGone } from "../../libs/cache";
-import { listedCopy, newerOf } from "../../libs/approvals/copies";
+import { isGone } from "../../helpers/errors";
+import { newerOf } from "../../helpers/order";
+import { listedCopy } from "../../libs/approvals/copies";
 import { FORM_DRAFTS, formDraftName } from "../../libs/approvals/form";
 import {
   applicationListQuery,

@@ -9,7 +9,7 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
-import { isGone } from "../../libs/cache";
+import { isGone } from "../../helpers/errors";
 import {
   conversationOf,
   firstUnreadOf,

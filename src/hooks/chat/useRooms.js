@@ -3,8 +3,8 @@ import { replaceEqualDeep, useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo, useState } from "react";
 import { changeRoom, createRoom } from "../../api/chat";
 import { useT } from "../../assets/locales";
+import { isGone } from "../../helpers/errors";
 import { searchMatcher } from "../../helpers/search";
-import { isGone } from "../../libs/cache";
 import {
   DRAFT_PREFIX,
   TRAY_PREFIX,

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { isUnanswered } from "../../api/failure";
+import { isUnanswered } from "../../helpers/errors";
 import {
   fileListQuery,
   foldersQuery,

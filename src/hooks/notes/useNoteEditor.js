@@ -6,13 +6,12 @@ import {
 import { useEffect, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useT } from "../../assets/locales";
-import { isGone } from "../../libs/cache";
-import { listedNote, newerOf, noteQuery } from "../../libs/notes/queries";
+import { GONE, isGone } from "../../helpers/errors";
+import { newerOf } from "../../helpers/order";
+import { listedNote, noteQuery } from "../../libs/notes/queries";
 import { useCache, useConnection, useOnline } from "../useConnection";
 import { useAsk } from "../useFeedback";
 import { useRecord } from "../useServerData";
-
-const GONE = { status: 404 };
 
 // Shaped like useRecord, with a working copy as its data. Once open, a note stays open whatever the server says.
 export function useNoteToEdit(id) {

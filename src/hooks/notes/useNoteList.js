@@ -1,5 +1,5 @@
 import { useMemo, useSyncExternalStore } from "react";
-import { isUnanswered } from "../../api/failure";
+import { isUnanswered } from "../../helpers/errors";
 import { matchingNotes, overlayNotes } from "../../libs/notes/overlay";
 import { noteListQuery, withWholeBodies } from "../../libs/notes/queries";
 import { useCache, useConnection } from "../useConnection";

@@ -2,12 +2,10 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { Failure } from "../../api/failure";
 import { launchPackage } from "../../api/packages";
-import { useT } from "../../assets/locales";
-import { openOutside } from "../../platform/links";
 import { placeOfLink } from "../../rules/packages";
 import { useBackButton } from "../useBackButton";
 import { useConnection, useOnline } from "../useConnection";
-import { useToast } from "../useFeedback";
+import { useOpenLink } from "../useOpenLink";
 
 const LOAD_TIMEOUT = 30_000;
 const FRESH = { url: null, loaded: false, canGoBack: false, error: null };
@@ -22,8 +20,7 @@ async function launch({ request, device }, id) {
 
 // A launch URL works once, so each attempt asks for a new one.
 export function usePackagePage(id) {
-  const t = useT();
-  const toast = useToast();
+  const openLink = useOpenLink();
   const connection = useConnection();
   const navigation = useNavigation();
   const online = useOnline();
@@ -85,8 +82,7 @@ export function usePackagePage(id) {
         setPage({ ...FRESH, error: PAGE_ERRORS[status] ?? "page_failed" });
         connection.checkOnline();
       },
-      onOutsideLink: (link) =>
-        openOutside(link).catch(() => toast(t("packages.linkFailed"))),
+      onOutsideLink: openLink,
     },
   };
 }

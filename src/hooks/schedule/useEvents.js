@@ -1,5 +1,5 @@
 import { changeEvent, createEvent, deleteEvent } from "../../api/events";
-import { isGone } from "../../libs/cache";
+import { isGone } from "../../helpers/errors";
 import {
   eventQuery,
   newestCopyOf,

@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 import { changeTask, createTask, deleteTask } from "../../api/tasks";
-import { isGone } from "../../libs/cache";
+import { isGone } from "../../helpers/errors";
+import { newerOf } from "../../helpers/order";
 import {
   findListedTask,
   forgetTask,
-  newestOf,
   storeTask,
 } from "../../libs/tasks/cachedTasks";
 import { taskQuery } from "../../libs/tasks/queries";
@@ -25,7 +25,7 @@ export function useTask(id) {
     () => findListedTask(client, id) ?? changes.get(id)?.task,
     [client, id, changes],
   );
-  const task = isGone(record.error) ? undefined : newestOf([record.data, seen]);
+  const task = isGone(record.error) ? undefined : newerOf(record.data, seen);
   return {
     ...record,
     data: task && withChange(task, changes),

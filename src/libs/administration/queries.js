@@ -4,7 +4,7 @@ import {
   listUsers,
   readUser,
 } from "../../api/administration.js";
-import { pagedQuery } from "../cache.js";
+import { pagedQuery } from "../pages.js";
 
 // No frame announces a log entry or a change made on the web, so these refresh whenever their screen opens.
 const listQuery =

@@ -7,6 +7,7 @@ import {
   submitApplication,
   withdrawApplication,
 } from "../../api/applications.js";
+import { isUnanswered } from "../../helpers/errors.js";
 import { isRecorded } from "../../rules/applications.js";
 import { checkDraft } from "../../rules/applicationValues.js";
 
@@ -16,7 +17,7 @@ async function confirmed(request, id, write, hasHappened) {
     return await write;
   } catch (error) {
     const isInDoubt =
-      error.code === "network" || error.status === 409 || error.status >= 500;
+      isUnanswered(error) || error.status === 409 || error.status >= 500;
     const application =
       isInDoubt && (await readApplication(request, id).catch(() => null));
     if (application && hasHappened(application)) return application;

@@ -1,24 +1,13 @@
 import { isInBox } from "../../rules/applications.js";
+import { HOME } from "../home/queries.js";
+import { editPages, itemsOf, listedUnder, newestCopy } from "../pages.js";
 import { applicationKey, LISTS, TO_APPROVE } from "./queries.js";
 
-const HOME = ["dashboard"];
-
-const itemsOf = (list) => list?.pages.flatMap((page) => page.items) ?? [];
 const homeItems = (client) => client.getQueryData(HOME)?.approvals.items ?? [];
-
-export const newerOf = (one, other) =>
-  !one || other?.updatedAt > one.updatedAt ? other : one;
 
 // Rows are whole records, so whatever a list has shown can be opened without a connection.
 export const listedCopy = (client, id) =>
-  [
-    ...client
-      .getQueriesData({ queryKey: LISTS })
-      .flatMap(([, list]) => itemsOf(list)),
-    ...homeItems(client),
-  ]
-    .filter((each) => each.id === id)
-    .reduce(newerOf, undefined);
+  newestCopy([...listedUnder(client, LISTS), ...homeItems(client)], id);
 
 const queueIn = (client) => [
   ...itemsOf(client.getQueryData([...LISTS, TO_APPROVE])),
@@ -33,17 +22,6 @@ export function nextToApprove(client, { id, submittedAt }) {
     place < 0 ? each.submittedAt >= submittedAt : index > place,
   );
   return [...later, ...queue].find((each) => each.id !== id);
-}
-
-function editLists(client, edit) {
-  for (const [queryKey, list] of client.getQueriesData({ queryKey: LISTS })) {
-    if (!list) continue;
-    const pages = list.pages.map((page, index) => ({
-      ...page,
-      items: edit(page.items, queryKey[2], index),
-    }));
-    client.setQueryData(queryKey, { ...list, pages });
-  }
 }
 
 const without = (items, id) => items.filter((each) => each.id !== id);
@@ -70,7 +48,7 @@ export function storeApplication(client, user, application) {
   const hasLeft = mayBeCounted && !isInBox(user, application, TO_APPROVE);
 
   client.setQueryData(applicationKey(id), application);
-  editLists(client, (items, filter, page) =>
+  editPages(client, LISTS, (items, filter, page) =>
     placed(items, user, application, filter, page),
   );
   if (home)
@@ -84,4 +62,4 @@ export function storeApplication(client, user, application) {
 }
 
 export const forgetApplication = (client, id) =>
-  editLists(client, (items) => without(items, id));
+  editPages(client, LISTS, (items) => without(items, id));

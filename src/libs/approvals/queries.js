@@ -3,7 +3,7 @@ import {
   listApplicationTypes,
   readApplication,
 } from "../../api/applications.js";
-import { pagedQuery } from "../cache.js";
+import { pagedQuery } from "../pages.js";
 
 export const LISTS = ["application", "list"];
 export const TO_APPROVE = { box: "to-approve" };

@@ -1,4 +1,4 @@
-import { isGone } from "../cache.js";
+import { isGone } from "../../helpers/errors.js";
 import { roomKey, ROOMS_KEY, timelineKey } from "./queries.js";
 import {
   byRecency,

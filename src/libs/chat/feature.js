@@ -54,7 +54,6 @@ async function attach(connection) {
       return fetchLatestPages(connection, client);
     },
     onFrame(frame) {
-      if (frame.type === "ready") marks.sync();
       const { cache } = connection;
       if (!cache) return;
       const message = messageInFrame(frame);
@@ -69,6 +68,7 @@ async function attach(connection) {
         catchUpAgain();
     },
     onReachable() {
+      marks.sync();
       if (prefetched && connection.cache && socket.isReady())
         fetchLatestPages(connection, connection.cache.client).catch(() => {});
     },

@@ -1,5 +1,5 @@
 import { listMessages, listRooms, readRoom } from "../../api/chat.js";
-import { pagedQuery } from "../cache.js";
+import { pagedQuery } from "../pages.js";
 import { withOwnRead } from "./rooms.js";
 import {
   EMPTY_TIMELINE,

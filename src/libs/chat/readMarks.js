@@ -1,43 +1,31 @@
 import { deliverReadMark } from "../../api/chat.js";
-import { isRefusal } from "../../api/failure.js";
+import { ignoreRefusal } from "../../api/failure.js";
 import { isReadBy } from "../../rules/chat.js";
-import { createRetry } from "../retry.js";
+import { createErrand } from "../errand.js";
 
 const STORED_AS = "readMarks";
 
 // How far this device has read in each room. Marks are stored until the server has them, and never hold up the outbox.
-export async function openReadMarks({ store, socket, device, user }) {
+export async function openReadMarks(connection) {
+  const { store, socket, device, user } = connection;
   const stored = (await store.read(STORED_AS)) ?? [];
   const marks = new Map(stored.map((mark) => [mark.roomId, mark]));
   const unsynced = new Map(marks);
-  const retry = createRetry(device, sync);
-  let syncing = false;
 
   // A mark that cannot be stored is still sent; at worst its messages show as unread again.
   const save = () =>
     store.write(STORED_AS, [...unsynced.values()]).catch(() => {});
 
-  async function sync() {
-    if (syncing || !socket.isReady()) return;
-    syncing = true;
-    try {
-      while (unsynced.size > 0) {
-        const [mark] = unsynced.values();
-        await deliverReadMark(socket, user.id, mark, device.newId()).catch(
-          (error) => {
-            if (!isRefusal(error)) throw error;
-          },
-        );
-        if (unsynced.get(mark.roomId) === mark) unsynced.delete(mark.roomId);
-        retry.succeeded();
-        save();
-      }
-    } catch {
-      retry.later();
-    } finally {
-      syncing = false;
+  const { run: sync, stop } = createErrand(connection, async () => {
+    while (unsynced.size > 0 && socket.isReady()) {
+      const [mark] = unsynced.values();
+      await deliverReadMark(socket, user.id, mark, device.newId()).catch(
+        ignoreRefusal,
+      );
+      if (unsynced.get(mark.roomId) === mark) unsynced.delete(mark.roomId);
+      save();
     }
-  }
+  });
 
   return {
     of: (roomId) => marks.get(roomId),
@@ -47,7 +35,7 @@ export async function openReadMarks({ store, socket, device, user }) {
         if (!unsynced.has(roomId)) marks.delete(roomId);
     },
     sync,
-    stop: retry.cancel,
+    stop,
     add(message) {
       const { roomId } = message;
       if (marks.has(roomId) && isReadBy(marks.get(roomId), message)) return;

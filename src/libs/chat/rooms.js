@@ -1,11 +1,10 @@
+import { compare } from "../../helpers/order.js";
 import { isReadBy } from "../../rules/chat.js";
 
 const ROOMS_STORED = 200;
 const PREVIEW_LENGTH = 80;
 
-export const byRecency = (a, b) =>
-  Number(a.lastMessageAt < b.lastMessageAt) -
-  Number(a.lastMessageAt > b.lastMessageAt);
+export const byRecency = (a, b) => compare(b.lastMessageAt, a.lastMessageAt);
 
 export function withLastMessage(room, message, myId) {
   if (room.lastMessage?.createdAt >= message.createdAt) return room;

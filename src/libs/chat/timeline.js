@@ -1,3 +1,5 @@
+import { compare } from "../../helpers/order.js";
+
 // A timeline is the messages of a room that this device holds, oldest first.
 // Nothing is missing from the first of them up to `continuousTo`; what lies beyond may have gaps.
 // `stream` names the unbroken run of frames during which it was last fetched. While that lasts, no gap can open.
@@ -20,10 +22,7 @@ export function mergeMessages(held, arrivals) {
   const ids = new Set(held.map(({ id }) => id));
   const unseen = arrivals.filter(({ id }) => !ids.has(id) && ids.add(id));
   if (unseen.length === 0) return held;
-  return [...held, ...unseen].sort(
-    (a, b) =>
-      Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt),
-  );
+  return [...held, ...unseen].sort((a, b) => compare(a.createdAt, b.createdAt));
 }
 
 const followed = (timeline, stream) =>

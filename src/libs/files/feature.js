@@ -31,6 +31,7 @@ export default {
           recheck(connection, targetId).catch(() => {});
       },
       onClose() {
+        abandoned.stop();
         uploads.close();
         downloads.close();
       },

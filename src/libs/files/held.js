@@ -12,6 +12,7 @@ const STORED = [
   "mime",
   "isOnlyCopy",
   "started",
+  "handedOver",
 ];
 
 // What is picked stays on the device until it is delivered or removed: its bytes in a folder that the

@@ -104,6 +104,25 @@ test("an upload that a kill cut off is mentioned, and its retry stores once", as
   await until(() => storedBytesAt(standIn, "sakura").length === 1);
 });
 
+test("removing a row that a kill left behind spares the file already delivered", async (t) => {
+  const { phone, account, files, take, items } = await setUp(t);
+  await take("one");
+  const delivered = await new Promise((resolve) => {
+    files().uploads.deliverTo(
+      "tray",
+      (file) => new Promise(() => resolve(file)),
+    );
+    files().uploads.start("tray");
+  });
+  await phone.restart();
+  files().uploads.cancel(items()[0].key);
+  await until(() => !/[uU]pload:/.test(phone.stored()));
+  assert.equal(
+    String(await account.get(`/files/${delivered.id}`)),
+    "one within 2560",
+  );
+});
+
 test("a photo outlives Clear cache and an expired session", async (t) => {
   const { standIn, phone, take, ready } = await setUp(t);
   await take("one");

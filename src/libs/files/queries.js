@@ -1,7 +1,9 @@
 import { listFiles, listFolders, readFileInfo } from "../../api/files.js";
-import { isGone, pagedQuery } from "../cache.js";
+import { isGone } from "../../helpers/errors.js";
+import { editPages, itemsOf, pagedQuery } from "../pages.js";
 
 const FOLDERS = ["folder", "all"];
+const LISTS = ["file", "list"];
 const fileKey = (id) => ["file", "one", id];
 
 export const foldersQuery = ({ request }) => ({
@@ -10,7 +12,7 @@ export const foldersQuery = ({ request }) => ({
 });
 
 export const fileListQuery = ({ request }, filter) =>
-  pagedQuery(["file", "list", filter], (cursor) =>
+  pagedQuery([...LISTS, filter], (cursor) =>
     listFiles(request, { ...filter, cursor }),
   );
 
@@ -23,23 +25,9 @@ export const fileQuery = ({ request, parts }, id) => ({
     }),
 });
 
-const editLists = (client, edit) =>
-  client
-    .getQueriesData({ queryKey: ["file", "list"] })
-    .filter(([, data]) => data)
-    .forEach(([queryKey, data]) =>
-      client.setQueryData(queryKey, {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: edit(page.items, queryKey[2]),
-        })),
-      }),
-    );
-
 export function storeFile(client, file) {
   rememberFile(client, file);
-  editLists(client, (items, { q, folderId = null }) =>
+  editPages(client, LISTS, (items, { q, folderId = null }) =>
     items
       .map((each) => (each.id === file.id ? file : each))
       .filter((each) => q || each.folderId === folderId),
@@ -57,13 +45,13 @@ export function knownFiles(client) {
     .map(({ state }) => state)
     .filter(({ data, error }) => data && !isGone(error))
     .sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt)
-    .flatMap(({ data }) => data.pages?.flatMap(({ items }) => items) ?? data);
+    .flatMap(({ data }) => (data.pages ? itemsOf(data) : data));
   return [...new Map(files.map((file) => [file.id, file])).values()];
 }
 
 export function dropFile(client, id) {
   client.removeQueries({ queryKey: fileKey(id) });
-  editLists(client, (items) => items.filter((each) => each.id !== id));
+  editPages(client, LISTS, (items) => items.filter((each) => each.id !== id));
 }
 
 export const editFolders = (client, edit) =>

@@ -1,5 +1,6 @@
-import { isRefusal, isUnanswered } from "../../api/failure.js";
+import { isRefusal } from "../../api/failure.js";
 import { findUpload } from "../../api/files.js";
+import { isUnanswered } from "../../helpers/errors.js";
 import { createTurns } from "../../helpers/inTurn.js";
 import { createSignal } from "../../helpers/signal.js";
 import { createHeld } from "./held.js";
@@ -103,6 +104,14 @@ export function createUploads(connection, { abandoned, downloads }) {
     if (await findUpload(connection.request, key).catch(() => null)) retry(key);
   }
 
+  // After a kill in here a message or a form may hold the file, so removing its row must not delete it.
+  async function handOver(job, file) {
+    const receive = receivers.get(job.group);
+    if (!receive) return;
+    await held.save({ ...job, handedOver: true });
+    await receive(file);
+  }
+
   async function send(job) {
     update(job, { state: "sending", progress: 0 });
     try {
@@ -117,7 +126,7 @@ export function createUploads(connection, { abandoned, downloads }) {
       await connection.cache?.apply(["file"], (client) =>
         storeFile(client, file),
       );
-      await receivers.get(job.group)?.(file);
+      await handOver(job, file);
       drop(job);
     } catch (error) {
       if (jobs.has(job.key)) fail(job, error);
@@ -151,7 +160,7 @@ export function createUploads(connection, { abandoned, downloads }) {
     const job = jobs.get(key);
     if (!job || job.delivering) return;
     drop(job);
-    if (job.mayBeStored) abandoned.add(key);
+    if (job.mayBeStored && !job.handedOver) abandoned.add(key);
   }
 
   function add(group, picks, { startAtOnce, ...options }) {

@@ -1,8 +1,10 @@
 import { readDashboard } from "../../api/dashboard.js";
 import { listPeople } from "../../api/people.js";
 
+export const HOME = ["dashboard"];
+
 export const dashboardQuery = ({ request }) => ({
-  queryKey: ["dashboard"],
+  queryKey: HOME,
   queryFn: () => readDashboard(request),
 });
 

@@ -1,5 +1,5 @@
+import { byLatestChange, newerOf } from "../../helpers/order.js";
 import { searchMatcher } from "../../helpers/search.js";
-import { newerOf, newestFirst } from "./queries.js";
 
 export function matchingNotes(notes, q) {
   const matches = searchMatcher(q);
@@ -18,6 +18,6 @@ export function overlayNotes(rows, own, q = "") {
     else notes.set(note.id, shown);
   }
   return [...notes.values()].sort(
-    (a, b) => Boolean(b.unsent) - Boolean(a.unsent) || newestFirst(a, b),
+    (a, b) => Boolean(b.unsent) - Boolean(a.unsent) || byLatestChange(a, b),
   );
 }

@@ -1,6 +1,7 @@
 import { listNotes, readNote } from "../../api/notes.js";
+import { byLatestChange, newerOf } from "../../helpers/order.js";
 import { BRIEF_LENGTH } from "../../rules/notes.js";
-import { pagedQuery } from "../cache.js";
+import { itemsOf, listedUnder, newestCopy, pagedQuery } from "../pages.js";
 
 const PAGES_PREFETCHED = 2;
 const LONG_NOTES_PREFETCHED = 40;
@@ -19,21 +20,12 @@ export const noteQuery = ({ request }, id) => ({
   queryFn: () => readNote(request, id),
 });
 
-const rowsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
-
-export const newerOf = (a, b) =>
-  !a || (b && b.updatedAt > a.updatedAt) ? b : a;
-
-export const newestFirst = (a, b) =>
-  Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
-
 // A short note is whole in the list, so it opens with no request of its own.
 export const listedNote = (client, id) =>
-  client
-    .getQueriesData({ queryKey: ["note", "list"] })
-    .flatMap(([, data]) => rowsOf(data))
-    .filter((note) => note.id === id && !note.partial)
-    .reduce(newerOf, undefined);
+  newestCopy(
+    listedUnder(client, ["note", "list"]).filter(({ partial }) => !partial),
+    id,
+  );
 
 // The listed notes, each with its whole text where the device has it.
 export const withWholeBodies = (client, rows) =>
@@ -47,7 +39,7 @@ export async function prefetchNotes(connection, client) {
     ...noteListQuery(connection),
     pages: PAGES_PREFETCHED,
   });
-  const long = rowsOf(list).filter(({ partial }) => partial);
+  const long = itemsOf(list).filter(({ partial }) => partial);
   let characters = 0;
   for (const { id, updatedAt } of long.slice(0, LONG_NOTES_PREFETCHED)) {
     const query = noteQuery(connection, id);
@@ -71,14 +63,14 @@ export function cacheNote(connection, client, note) {
   else client.setQueryData(queryKey, (cached) => newerOf(note, cached));
   client.setQueryData(noteListQuery(connection).queryKey, (data) => {
     if (!data) return undefined;
-    const listed = rowsOf(data).find(({ id }) => id === note.id);
+    const listed = itemsOf(data).find(({ id }) => id === note.id);
     const row = note.deleted ? [] : [newerOf(brief(note), listed)];
     const pages = data.pages.map((page, index) => ({
       ...page,
       items: [
         ...(index === 0 ? row : []),
         ...page.items.filter(({ id }) => id !== note.id),
-      ].sort(newestFirst),
+      ].sort(byLatestChange),
     }));
     return { ...data, pages };
   });

@@ -1,5 +1,5 @@
 import { alertOfFrame, registerDevice } from "../../api/notifications.js";
-import { createErrand } from "./errand.js";
+import { createErrand } from "../errand.js";
 import { notificationListQuery } from "./queries.js";
 import { openReadMarks } from "./readMarks.js";
 

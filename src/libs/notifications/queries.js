@@ -1,5 +1,5 @@
 import { listNotifications } from "../../api/notifications.js";
-import { pagedQuery } from "../cache.js";
+import { pagedQuery } from "../pages.js";
 import { NOTIFICATION_LIST, withMarks } from "./readMarks.js";
 
 export const notificationListQuery = ({ request, parts }) =>

@@ -1,14 +1,16 @@
-import { isRefusal } from "../../api/failure.js";
+import { ignoreRefusal } from "../../api/failure.js";
 import { sendReadMark } from "../../api/notifications.js";
 import { isCoveredBy } from "../../rules/notifications.js";
-import { createErrand } from "./errand.js";
+import { createErrand } from "../errand.js";
+import { HOME } from "../home/queries.js";
+import { itemsOf } from "../pages.js";
 
 export const NOTIFICATION_LIST = ["notification", "list"];
 
 const STORED_AS = "notificationMarks";
 
 const unreadIn = (pages) =>
-  pages.flatMap(({ items }) => items).filter(({ readAt }) => !readAt).length;
+  itemsOf({ pages }).filter(({ readAt }) => !readAt).length;
 
 // Pages as they will be once the server has the marks. Laying a mark over them twice changes nothing.
 export function withMarks(pages, marks) {
@@ -46,7 +48,7 @@ function showInCache(client, marks) {
     client.invalidateQueries({ queryKey, refetchType: "none" });
   }
   edit(NOTIFICATION_LIST, () => ({ ...list, pages }));
-  edit(["dashboard"], (home) => ({
+  edit(HOME, (home) => ({
     ...home,
     unreadNotifications: Math.max(0, home.unreadNotifications - newlyRead),
   }));
@@ -63,9 +65,7 @@ export async function openReadMarks(connection) {
   const sending = createErrand(connection, async () => {
     while (marks.length > 0) {
       const [mark] = marks;
-      await sendReadMark(request, mark).catch((error) => {
-        if (!isRefusal(error)) throw error;
-      });
+      await sendReadMark(request, mark).catch(ignoreRefusal);
       marks = marks.filter((each) => each !== mark);
       await connection.cache?.apply(["notification", "dashboard"]);
       await store.write(STORED_AS, marks);

@@ -8,9 +8,9 @@ import {
 } from "../../helpers/japanTime.js";
 import { byStart, isMyEvent, spanOfDays, touches } from "../../rules/events.js";
 import { SHIFT_REACH_DAYS } from "../../rules/shifts.js";
+import { HOME } from "../home/queries.js";
 
 const WEEKS = ["event", "week"];
-const HOME = ["dashboard"];
 
 const eventKey = (id) => ["event", "one", id];
 

@@ -1,22 +1,18 @@
 import { japanDate } from "../../helpers/japanTime.js";
-import { byLatestChange, matchesTaskFilter } from "../../rules/tasks.js";
+import { matchesTaskFilter } from "../../rules/tasks.js";
+import { HOME } from "../home/queries.js";
+import { cachedLists, itemsOf, listedUnder, newestCopy } from "../pages.js";
 import { overlayHome, overlayList, withChange } from "./statusChanges.js";
 
 const LISTS = ["task", "list"];
-const HOME = ["dashboard"];
 
 export const taskListKey = (filter) => [...LISTS, filter];
 export const taskKey = (id) => ["task", "one", id];
 
-const rowsOf = (data) => data.pages.flatMap((page) => page.items);
-
-const cachedLists = (client) =>
-  client.getQueriesData({ queryKey: LISTS }).filter(([, data]) => data);
-
 function editLists(client, edit) {
-  for (const [queryKey, data] of cachedLists(client)) {
+  for (const [queryKey, data] of cachedLists(client, LISTS)) {
     const { items, total } = edit(
-      { items: rowsOf(data), total: data.pages[0].total },
+      { items: itemsOf(data), total: data.pages[0].total },
       queryKey.at(-1),
     );
     const pages = data.pages.map((page) => ({
@@ -59,15 +55,13 @@ export function forgetTask(client, id) {
   client.removeQueries({ queryKey: taskKey(id) });
 }
 
-export const newestOf = (copies) =>
-  copies.filter(Boolean).sort(byLatestChange)[0];
-
 export const findListedTask = (client, id) =>
-  newestOf(
+  newestCopy(
     [
-      ...cachedLists(client).map(([, data]) => rowsOf(data)),
-      client.getQueryData(HOME)?.tasks.items ?? [],
-    ].map((tasks) => tasks.find((task) => task.id === id)),
+      ...listedUnder(client, LISTS),
+      ...(client.getQueryData(HOME)?.tasks.items ?? []),
+    ],
+    id,
   );
 
 export function myOpenTasks(client) {
@@ -75,8 +69,7 @@ export function myOpenTasks(client) {
     .map((status) =>
       client.getQueryData(taskListKey({ status, scope: "mine" })),
     )
-    .filter(Boolean)
-    .flatMap(rowsOf);
+    .flatMap(itemsOf);
   return [...new Map(tasks.map((task) => [task.id, task])).values()];
 }
 
@@ -94,7 +87,7 @@ export function narrowCachedList(client, user, filter) {
     )
     .find(Boolean);
   if (!wider) return undefined;
-  const items = rowsOf(wider).filter((task) =>
+  const items = itemsOf(wider).filter((task) =>
     matchesTaskFilter(task, user, filter),
   );
   const last = wider.pages.at(-1);

@@ -1,5 +1,5 @@
 import { listTasks, readTask } from "../../api/tasks.js";
-import { pagedQuery } from "../cache.js";
+import { pagedQuery } from "../pages.js";
 import { taskKey, taskListKey } from "./cachedTasks.js";
 
 export const taskListQuery = ({ request }, filter) =>

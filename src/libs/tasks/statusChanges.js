@@ -1,6 +1,6 @@
+import { byLatestChange } from "../../helpers/order.js";
 import {
   byDueDate,
-  byLatestChange,
   matchesTaskFilter,
   showsOnHome,
 } from "../../rules/tasks.js";

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import { byLatestChange } from "../../helpers/order.js";
 import {
   byDueDate,
-  byLatestChange,
   showsOnHome,
   TASK_PRIORITIES,
   TASK_STATUSES,

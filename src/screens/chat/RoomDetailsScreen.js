@@ -15,6 +15,7 @@ import { Loaded } from "../../components/States";
 import { Text } from "../../components/Text";
 import { TextField } from "../../components/TextField";
 import { Avatar, Tile } from "../../components/Tile";
+import { nameAmong } from "../../components/wording";
 import {
   useRoom,
   useRoomChange,
@@ -122,11 +123,7 @@ function Details({ room, refresh, navigation }) {
         header={<Summary {...{ room, people }} onChoose={setOpen} />}
         renderItem={({ item: person }) => (
           <Row
-            title={
-              person.id === people.myId
-                ? t("common.people.me", { name: person.displayName })
-                : person.displayName
-            }
+            title={nameAmong(t, people, person)}
             subtitle={person.departmentName}
             leading={<Avatar person={person} />}
             trailing={

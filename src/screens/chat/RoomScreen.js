@@ -9,6 +9,7 @@ import { Notice } from "../../components/Notice";
 import { ListControls, StaleNotice } from "../../components/PagedList";
 import { Screen, ScrollBody } from "../../components/Screen";
 import { EmptyState, FailedState, Skeleton } from "../../components/States";
+import { needsTelling } from "../../helpers/errors";
 import { useComposer, useStrandedRows } from "../../hooks/chat/useComposer";
 import {
   useConversation,
@@ -49,7 +50,7 @@ function Conversation({ ref, id, room }) {
   if (isEmpty) return <NoMessages conversation={conversation} />;
   return (
     <>
-      {error && error.code !== "network" && (
+      {needsTelling(error) && (
         <ListControls>
           <StaleNotice error={error} onRetry={refresh} />
         </ListControls>

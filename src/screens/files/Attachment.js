@@ -8,6 +8,7 @@ import { FileRow } from "../../components/files/FileRow";
 import { InlineImage } from "../../components/files/InlineImage";
 import { Row } from "../../components/Row";
 import { Tile } from "../../components/Tile";
+import { isGone } from "../../helpers/errors";
 import { formatSize } from "../../helpers/fileNames";
 import { useDownload, useFile, useImage } from "../../hooks/files/useDownload";
 import { isImage } from "../../rules/files";
@@ -40,19 +41,19 @@ function AttachedFile({ file, ...props }) {
 
 function Unavailable({ error, onRetry, ...props }) {
   const t = useT();
-  const isGone = [403, 404].includes(error?.status);
+  const gone = isGone(error);
   const reason = error && t.error(error.code, { module: "files" });
   return (
     <Row
       {...props}
-      title={t(isGone ? "common.gone.title" : "files.transfers.attachment")}
-      subtitle={isGone ? undefined : (reason ?? t("common.loading"))}
+      title={t(gone ? "common.gone.title" : "files.transfers.attachment")}
+      subtitle={gone ? undefined : (reason ?? t("common.loading"))}
       color="secondary"
       leading={
         <Tile
           size={44}
           tone="neutral"
-          icon={isGone ? "eye-off-outline" : "attach"}
+          icon={gone ? "eye-off-outline" : "attach"}
         />
       }
       onPress={() => onRetry()}

@@ -6,6 +6,7 @@ import { Card } from "../../components/Card";
 import { FileRow } from "../../components/files/FileRow";
 import { Row } from "../../components/Row";
 import { Tile } from "../../components/Tile";
+import { spoken } from "../../components/wording";
 import { useDownload } from "../../hooks/files/useDownload";
 import { isImage } from "../../rules/files";
 
@@ -36,8 +37,10 @@ export const FolderEntry = memo(function FolderEntry({
         chevron={!offer}
         title={folder.name}
         subtitle={place}
-        label={[`${folder.name} ${place ?? ""}`.trim(), t("files.folder")].join(
-          t("common.separator"),
+        label={spoken(
+          t,
+          `${folder.name} ${place ?? ""}`.trim(),
+          t("files.folder"),
         )}
         leading={<Tile size={size.target} tone="warning" icon="folder" />}
         after={offer && <ActionsButton name={folder.name} onPress={offer} />}

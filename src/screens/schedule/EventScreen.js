@@ -12,7 +12,7 @@ import { Screen, ScrollBody } from "../../components/Screen";
 import { Loaded } from "../../components/States";
 import { Text } from "../../components/Text";
 import { Avatar, Tile } from "../../components/Tile";
-import { deviceIsInJapanTime } from "../../helpers/japanTime";
+import { nameAmong, withZone } from "../../components/wording";
 import { useDeleteEvent, useEvent } from "../../hooks/schedule/useEvents";
 import { useMe } from "../../hooks/useConnection";
 import { useToday } from "../../hooks/useNow";
@@ -58,11 +58,7 @@ function Attendees({ ids, people }) {
         {shown.map(people.find).map((person) => (
           <Row
             key={person.id}
-            title={
-              person.id === people.myId
-                ? t("common.people.me", { name: person.displayName })
-                : person.displayName
-            }
+            title={nameAmong(t, people, person)}
             subtitle={person.departmentName}
             leading={<Avatar person={person} />}
           />
@@ -90,8 +86,7 @@ export function EventScreen({ navigation, route }) {
   const mayChange = record.data && mayChangeEvent(me, record.data);
 
   const whenOf = (event) =>
-    formatEventTime(event, t.language, { today }) +
-    (deviceIsInJapanTime(event.startAt) ? "" : ` ${t("common.japanTime")}`);
+    withZone(t, formatEventTime(event, t.language, { today }), event.startAt);
 
   function remove({ title, attendeeIds }) {
     const othersAttend = attendeeIds.some((each) => each !== me.id);

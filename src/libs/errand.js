@@ -1,5 +1,5 @@
-import { isRefusal } from "../../api/failure.js";
-import { createRetry } from "../retry.js";
+import { isRefusal } from "../api/failure.js";
+import { createRetry } from "./retry.js";
 
 // Background work that nobody waits for: one run at a time, repeated with backoff until it succeeds or is refused.
 export function createErrand(connection, work) {
