@@ -126,3 +126,28 @@ test("an unsent receipt stays within reach after its draft is deleted elsewhere"
   await phone.press("Submit");
   await expect(phone.button(/^経費精算.*Pending.*980円.*1 file/)).toBeVisible();
 });
+
+test("what was typed for a type that is withdrawn can still be read and discarded", async ({
+  phone,
+  standIn,
+}) => {
+  await startExpenses(await approvalsOf(phone, "staff"));
+  await phone.field("内容").fill("タクシー代");
+  await phone.press("Back");
+  standIn.service.directory
+    .find("sakura")
+    .db.run("DELETE FROM applicationTypes");
+
+  await phone.restart();
+  await phone.tab("Approvals").click();
+  await phone.tab("My applications").click();
+  await phone.press(/^経費精算.*Not saved yet/);
+  await expect(
+    phone.text("This type of application is no longer offered."),
+  ).toBeVisible();
+  await expect(phone.field("内容")).toHaveValue("タクシー代");
+  await phone.press("Start over");
+  await phone.press("Discard");
+  await phone.press("Back");
+  await expect(phone.text("Not saved yet")).toHaveCount(0);
+});

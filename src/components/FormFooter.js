@@ -10,6 +10,11 @@ export function FormFooter({ form, module }) {
   return (
     <>
       <Notice inBar text={problem && t.error(problem, { module })} />
+      <Notice
+        inBar
+        tone="blue"
+        text={form.overtaken && t("common.overtaken")}
+      />
       <Button
         inBar
         title={t("common.save")}

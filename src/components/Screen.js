@@ -4,7 +4,10 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useT } from "../assets/locales";
 import { size, space, themed } from "../assets/theme";
-import { KeyboardAvoidingView } from "../platform/keyboard";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+} from "../platform/keyboard";
 import { FloatingButton } from "./Button";
 import { Header } from "./Header";
 import { Refresher } from "./Refresher";
@@ -12,6 +15,8 @@ import { ActionStrip, OfflineStrip } from "./Strips";
 
 // What every signed-in screen shows around its content: the location, and the state of its connection.
 export const FrameContext = createContext({});
+
+const CLEAR_OF_FOOTER = size.control + 3 * space.medium;
 
 const BottomInsetContext = createContext(0);
 
@@ -78,20 +83,33 @@ export function Screen({ plain, footer, floatingButton, children, ...frame }) {
   );
 }
 
-export function ScrollBody({ onRefresh, flush, children, ...props }) {
+function Scrolled({ Scroller, onRefresh, flush, children, ...props }) {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + space.large;
   return (
-    <ScrollView
+    <Scroller
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <Refresher onRefresh={onRefresh} />}
       contentContainerStyle={[!flush && styles.padded, { paddingBottom }]}
       {...props}
     >
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
+
+export const ScrollBody = (props) => (
+  <Scrolled Scroller={ScrollView} {...props} />
+);
+
+// iOS does not bring a focused field back into a view that the keyboard has shortened.
+export const FormBody = (props) => (
+  <Scrolled
+    Scroller={KeyboardAwareScrollView}
+    bottomOffset={CLEAR_OF_FOOTER}
+    {...props}
+  />
+);
 
 const column = { width: "100%", maxWidth: size.column, alignSelf: "center" };
 

@@ -8,7 +8,12 @@ let storageClaim;
 async function launch(device, onWaiting) {
   await (storageClaim ??= claimStorage(onWaiting));
   const workspace = await openWorkspace(device);
-  return { workspace, store: await openStore(workspace) };
+  try {
+    return { workspace, store: await openStore(workspace) };
+  } catch (error) {
+    workspace.close();
+    throw error;
+  }
 }
 
 export function useLaunch(device) {

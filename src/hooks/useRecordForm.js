@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { isRefusal } from "../api/failure";
 import { useT } from "../assets/locales";
+import { isGone } from "../helpers/errors";
 import { validate } from "../rules/fields";
 import { useConnection } from "./useConnection";
 import { useDraftKeeper } from "./useDraft";
@@ -49,9 +50,11 @@ export function useRecordForm({
   const [values, setValues] = useState({ ...initial, ...start.draft?.changes });
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState();
+  const [overtaken, setOvertaken] = useState(false);
   const latest = useRef({
     values,
     attempt: start.draft?.attempt,
+    sent: {},
     saved: false,
   });
 
@@ -67,6 +70,7 @@ export function useRecordForm({
 
   function set(changes) {
     latest.current.values = { ...latest.current.values, ...changes };
+    latest.current.saved = false;
     setValues(latest.current.values);
     setErrors((shown) =>
       Object.fromEntries(
@@ -74,6 +78,15 @@ export function useRecordForm({
       ),
     );
     keepDraft();
+  }
+
+  // An earlier update may have been applied, so its fields go again even if they have been changed back.
+  function sendChanges(request, recordId, record, base) {
+    const changes = differences(record, base);
+    for (const name of Object.keys(latest.current.sent))
+      changes[name] = record[name];
+    latest.current.sent = changes;
+    return update(request, recordId, changes);
   }
 
   // A create whose reply was lost is repeated unchanged, and later edits follow as an update: never a second record.
@@ -87,11 +100,47 @@ export function useRecordForm({
       connection.requestOnce(attempt.key),
       attempt.record,
     ).catch((error) => {
-      if (isRefusal(error)) latest.current.attempt = undefined;
+      if (isRefusal(error)) forgetAttempt();
       throw error;
     });
-    const changes = differences(record, attempt.record);
-    return isEmpty(changes) ? created : update(request, created.id, changes);
+    if (
+      isEmpty({
+        ...latest.current.sent,
+        ...differences(record, attempt.record),
+      })
+    )
+      return created;
+    return sendChanges(request, created.id, record, attempt.record).catch(
+      (error) => {
+        if (!isGone(error)) throw error;
+        forgetAttempt();
+        return createOnce(request, record);
+      },
+    );
+  }
+
+  const forgetAttempt = () =>
+    Object.assign(latest.current, { attempt: undefined, sent: {} });
+
+  // What an earlier form sent may be stored by now, and only the user knows whether this corrects it.
+  async function settleEarlierAttempt(record) {
+    const { attempt } = latest.current;
+    if (
+      !attempt ||
+      attempt !== start.draft?.attempt ||
+      isEmpty(differences(record, attempt.record))
+    )
+      return true;
+    const choice = await ask({
+      title: t("common.earlier.title", { title: attempt.record.title }),
+      options: ["separate", "correct"].map((value) => ({
+        value,
+        title: t(`common.earlier.${value}`),
+      })),
+    });
+    if (choice === "separate") forgetAttempt();
+    if (choice === "correct") latest.current.attempt = { ...attempt };
+    return Boolean(choice);
   }
 
   const write = useWrite({
@@ -100,19 +149,23 @@ export function useRecordForm({
     store,
     send: (request, record) =>
       id
-        ? update(request, id, differences(record, toRecord(start.initial)))
+        ? sendChanges(request, id, record, toRecord(start.initial))
         : createOnce(request, record),
   });
 
   async function submit() {
-    const { value, fields } = validate(schema, toRecord(latest.current.values));
+    const submitted = latest.current.values;
+    const { value, fields } = validate(schema, toRecord(submitted));
     setErrors(fields ?? {});
     setFailure(undefined);
-    if (fields) return;
+    setOvertaken(false);
+    if (fields || !(await settleEarlierAttempt(value))) return;
     const { succeeded, result, error } = await write.run(value);
     if (error?.fields) setErrors(error.fields);
     else setFailure(error?.code);
     if (!succeeded) return;
+    if (!isEmpty(differences(latest.current.values, submitted)))
+      return setOvertaken(true);
     latest.current.saved = true;
     await keep(undefined);
     onSaved(result);
@@ -138,6 +191,7 @@ export function useRecordForm({
     values,
     errors,
     failure,
+    overtaken,
     saving: write.busy,
     set,
     submit,

@@ -1,15 +1,18 @@
 import { useRef, useState } from "react";
 import { isRefusal, noAnswer } from "../api/failure";
+import { createTurns } from "../helpers/inTurn";
 import { useCache, useConnection } from "./useConnection";
 import { useToast } from "./useFeedback";
 
 // A write that needs a connection. `run(input)` resolves to {succeeded, result} or {error}, or to {} if one is under way.
 // Repeating an unanswered input reuses its idempotency key. Failures show as a toast unless `quiet`.
-export function useWrite({ send, roots = [], store, module, quiet }) {
+// One that serves many rows is `queued`: a run waits for the one before it.
+export function useWrite({ send, roots = [], store, module, quiet, queued }) {
   const connection = useConnection();
   const cache = useCache();
   const toast = useToast();
   const [busy, setBusy] = useState(false);
+  const [inTurn] = useState(createTurns);
   const progress = useRef({ running: false, unanswered: null });
 
   async function attempt(input) {
@@ -51,5 +54,5 @@ export function useWrite({ send, roots = [], store, module, quiet }) {
     }
   }
 
-  return { run, busy };
+  return { run: queued ? (input) => inTurn(() => run(input)) : run, busy };
 }

@@ -47,6 +47,13 @@ export const en = {
     message: "What you entered has not been saved.",
     stay: "Keep editing",
   },
+  overtaken:
+    "Saved, except for what you changed meanwhile. Save again to add it.",
+  earlier: {
+    title: "“%{title}” may already be saved",
+    separate: "Save this as a new one",
+    correct: "Replace it with this",
+  },
   crashed: {
     title: "Something went wrong",
     message: "Your unsent messages and drafts are safe on this device.",
@@ -145,6 +152,12 @@ export const ja = {
     title: "変更を破棄しますか？",
     message: "入力した内容は保存されていません。",
     stay: "編集を続ける",
+  },
+  overtaken: "保存しました。保存中に変更した内容は、もう一度保存してください。",
+  earlier: {
+    title: "「%{title}」は保存済みの可能性があります",
+    separate: "別のものとして保存",
+    correct: "この内容で上書き",
   },
   crashed: {
     title: "問題が発生しました",

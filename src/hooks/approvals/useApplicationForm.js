@@ -14,12 +14,19 @@ import { useApplicationWrite } from "./useApplicationWrite";
 
 const STALE_FORM = ["unknown_field", "unknown_type"];
 
-export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
+export function useApplicationForm({
+  type,
+  isWithdrawn,
+  draft,
+  people,
+  onEdit,
+  onSent,
+}) {
   const t = useT();
   const toast = useToast();
   const connection = useConnection();
   const [form] = useState(() =>
-    openForm(connection, { ...draft, typeId: type.id }),
+    openForm(connection, { ...draft, type, typeId: type.id }),
   );
   const values = useSyncExternalStore(connection.drafts.subscribe, form.values);
   const [restarts, setRestarts] = useState(0);
@@ -28,7 +35,9 @@ export function useApplicationForm({ type, draft, people, onEdit, onSent }) {
     quiet: true,
     send: (request, { checked, submitting }) => form.send(checked, submitting),
   });
-  const blocked = chainProblem(type.approverChain, people.find);
+  const blocked = isWithdrawn
+    ? { code: "unknown_type" }
+    : chainProblem(type.approverChain, people.find);
 
   const sayIfKept = useEffectEvent(() => {
     if (form.isUnsaved() && connection.cache)

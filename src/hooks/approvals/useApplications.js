@@ -30,13 +30,15 @@ export function useApplication(id) {
     : { ...record, data: newerOf(record.data, listed) };
 }
 
-// Forms with words or files that the server does not have yet, each as {id, typeId}; a new one has no id.
+// Forms with words or files that the server does not have yet, each as {id, typeId, keptType}; a new one has no id.
 export function useUnsavedForms() {
   const { drafts } = useConnection();
   const read = useCallback(
     () =>
       JSON.stringify(
-        drafts.list(FORM_DRAFTS).map(([, { id, typeId }]) => ({ id, typeId })),
+        drafts
+          .list(FORM_DRAFTS)
+          .map(([, { id, typeId, type }]) => ({ id, typeId, keptType: type })),
       ),
     [drafts],
   );
@@ -45,7 +47,7 @@ export function useUnsavedForms() {
   return useMemo(() => {
     const withFiles = trays.map((tray) => ({ typeId: tray.split(":")[0] }));
     const byName = new Map(
-      [...JSON.parse(forms), ...withFiles].map((form) => [
+      [...withFiles, ...JSON.parse(forms)].map((form) => [
         formDraftName(form),
         form,
       ]),

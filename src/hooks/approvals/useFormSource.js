@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { formDraftName } from "../../libs/approvals/form";
+import { GONE } from "../../helpers/errors";
+import { formDraftName, keptTypeOf } from "../../libs/approvals/form";
 import { useConnection } from "../useConnection";
 import { useApplication, useApplicationTypes } from "./useApplications";
-
-const GONE = { status: 404 };
 
 // The type and draft that a form starts from, shaped like useRecord's result.
 // The draft follows the server until `hold()`, so a stale copy is replaced but typing never is.
 export function useFormSource({ id, typeId }) {
-  const { drafts } = useConnection();
+  const connection = useConnection();
+  const { drafts } = connection;
   const types = useApplicationTypes();
   const saved = useApplication(id);
   const [held, setHeld] = useState(() =>
@@ -17,10 +17,14 @@ export function useFormSource({ id, typeId }) {
       : null,
   );
   const draft = held ?? (saved.data?.status === "draft" ? saved.data : null);
-  const type = types.data?.find((each) => each.id === typeId);
+  const offered = types.data?.find((each) => each.id === typeId);
+  const type = offered ?? keptTypeOf(connection, { id, typeId });
   const isGone = (types.data && !type) || (saved.data && !draft);
   return {
-    data: type && draft ? { type, draft } : undefined,
+    data:
+      type && draft
+        ? { type, draft, isWithdrawn: Boolean(types.data) && !offered }
+        : undefined,
     error: isGone ? GONE : (types.error ?? saved.error),
     refresh: () => [types.refresh(), id && saved.refresh()],
     hold: () => setHeld(draft),

@@ -1,4 +1,5 @@
-import { useState, useSyncExternalStore } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef, useState, useSyncExternalStore } from "react";
 import { useT } from "../../assets/locales";
 import {
   conversationOf,
@@ -23,10 +24,24 @@ export function useComposer(roomId) {
     onUploaded: ({ id }) =>
       outbox.add(MESSAGE, { roomId, body: "", attachmentFileId: id }),
   });
+  // A link can open the room a second time, and what is written up there makes a new edition of this composer.
+  const [edition, setEdition] = useState(0);
+  const ownDraft = useRef(drafts.get(DRAFT_PREFIX + roomId));
+  useFocusEffect(
+    useCallback(() => {
+      const draft = drafts.get(DRAFT_PREFIX + roomId);
+      if (draft !== ownDraft.current) setEdition((count) => count + 1);
+      ownDraft.current = draft;
+    }, [drafts, roomId]),
+  );
   return {
     attachments,
+    edition,
     readDraft: () => drafts.get(DRAFT_PREFIX + roomId) ?? "",
-    keepDraft: (text) => keep(text.trim() ? text : undefined),
+    keepDraft(text) {
+      ownDraft.current = text.trim() ? text : undefined;
+      return keep(ownDraft.current);
+    },
     // Resolves to whether the message is safely in the outbox.
     send: (body) =>
       outbox.add(MESSAGE, { roomId, body }).then(

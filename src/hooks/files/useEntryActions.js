@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import {
   changeFile,
   changeFolder,
@@ -37,7 +37,9 @@ export function actionsFor(entry, me, searching) {
 
 // The name dialog's state. Its entry is a file, a folder, or a folder with no id yet.
 export function useNaming() {
+  const toast = useToast();
   const [entry, setEntry] = useState(null);
+  const showings = useRef(0);
   const [error, setError] = useState();
   const write = useWrite({
     quiet: true,
@@ -56,6 +58,7 @@ export function useNaming() {
   });
 
   function show(next) {
+    showings.current += 1;
     setEntry(next);
     setError(undefined);
   }
@@ -65,9 +68,13 @@ export function useNaming() {
     if (fields) return setError(fields.body);
     const name = entry.isFolder ? value : keepingExtension(value, entry.name);
     if (name === entry.name) return show(null);
+    const showing = showings.current;
     const { succeeded, error: failure } = await write.run({ ...entry, name });
-    if (succeeded) return show(null);
-    return setError(Object.values(failure?.fields ?? {})[0] ?? failure?.code);
+    const code = Object.values(failure?.fields ?? {})[0] ?? failure?.code;
+    // The dialog may have been closed meanwhile, or opened on another entry.
+    if (showing !== showings.current)
+      return code && toast.failure({ code }, "files");
+    return succeeded ? show(null) : setError(code);
   }
 
   return {
@@ -86,6 +93,7 @@ export function useMoving() {
   const toast = useToast();
   const [file, setFile] = useState(null);
   const write = useWrite({
+    queued: true,
     module: "files",
     roots: ["file", "folder"],
     send: (request, { id, folderId }) => changeFile(request, id, { folderId }),
@@ -113,6 +121,7 @@ function useRemoval() {
   const toast = useToast();
   const { downloads } = useConnection().parts.files;
   const write = useWrite({
+    queued: true,
     module: "files",
     roots: ["file", "folder"],
     send: (request, { id, isFolder }) =>

@@ -9,8 +9,11 @@ import { useFollowLink } from "../locations/useLinks";
 import { useWorkspace } from "../useConnection";
 import { useShownRoute } from "../useShownRoute";
 
+// A room's details and search carry its id, but show no new message.
 const isOnScreen = (alert, shown) =>
-  alert.locationCode === shown.code && alert.targetId === shown.id;
+  alert.locationCode === shown.code &&
+  alert.targetId === shown.id &&
+  (alert.targetType !== "room" || shown.name === "Room");
 
 // Shows the alerts that the gateway receives, and leads a tap on one to its record.
 export function useAlerts() {

@@ -12,6 +12,9 @@ export const FORM_DRAFTS = "application-form:";
 export const formDraftName = ({ id, typeId }) =>
   FORM_DRAFTS + (id ?? `new:${typeId}`);
 
+export const keptTypeOf = ({ drafts }, form) =>
+  drafts.get(formDraftName(form))?.type;
+
 export function discardForm({ drafts, parts }, form) {
   parts.files.uploads.cancelAll(formDraftName(form));
   return drafts.remove(formDraftName(form));
@@ -25,7 +28,11 @@ const sameValues = (one, other) =>
   );
 
 // What is typed stays on the device until the server holds it. `id` and `values` are those of a saved draft.
-export function openForm(connection, { id: firstId, typeId, values = {} }) {
+// Its `type` is kept with it, so that it can still be read if the type is withdrawn.
+export function openForm(
+  connection,
+  { id: firstId, typeId, type, values = {} },
+) {
   const { drafts, device } = connection;
   const { uploads } = connection.parts.files;
   let id = firstId;
@@ -45,7 +52,7 @@ export function openForm(connection, { id: firstId, typeId, values = {} }) {
     drafts.set(
       name(),
       attempt || holdsFiles() || !sameValues(next, saved)
-        ? { id, typeId, values: next, attempt }
+        ? { id, typeId, type, values: next, attempt }
         : undefined,
     );
 

@@ -7,7 +7,7 @@ import { Timeline } from "../../components/approvals/Timeline";
 import { Button, IconButton } from "../../components/Button";
 import { Card, Section } from "../../components/Card";
 import { Notice } from "../../components/Notice";
-import { Screen, ScrollBody } from "../../components/Screen";
+import { FormBody, Screen } from "../../components/Screen";
 import { Loaded } from "../../components/States";
 import { useApplicationForm } from "../../hooks/approvals/useApplicationForm";
 import { useFormSource } from "../../hooks/approvals/useFormSource";
@@ -31,7 +31,7 @@ function DeleteDraft({ id, onDeleted }) {
   );
 }
 
-function Form({ type, draft, onEdit, navigation }) {
+function Form({ type, isWithdrawn, draft, onEdit, navigation }) {
   const t = useT();
   const ask = useAsk();
   const toast = useToast();
@@ -40,12 +40,13 @@ function Form({ type, draft, onEdit, navigation }) {
   const tops = useRef({});
   const trays = useRef({});
   const showMine = () =>
+    navigation.isFocused() &&
     navigation.popTo("Tabs", { screen: "Approvals", params: { show: "mine" } });
   const form = useApplicationForm({
-    ...{ type, draft, people, onEdit },
+    ...{ type, isWithdrawn, draft, people, onEdit },
     onSent({ status }) {
       toast(t(`approvals.done.${status === "draft" ? "save" : "submit"}`));
-      if (navigation.isFocused()) showMine();
+      showMine();
     },
   });
   const fields = [
@@ -134,7 +135,7 @@ function Form({ type, draft, onEdit, navigation }) {
         </>
       }
     >
-      <ScrollBody ref={scroller}>
+      <FormBody ref={scroller}>
         <Notice tone="warning" text={wording(t, form.blocked?.code)} />
         <Notice tone="blue" text={form.restored && t("approvals.restored")}>
           <Button
@@ -159,7 +160,7 @@ function Form({ type, draft, onEdit, navigation }) {
             </Card>
           </Section>
         )}
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 }

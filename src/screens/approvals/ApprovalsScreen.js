@@ -40,7 +40,10 @@ const FILTERS = {
 function UnsavedForms({ findPerson, navigation }) {
   const types = useApplicationTypes().data ?? [];
   const rows = useUnsavedForms()
-    .map((form) => ({ form, type: types.find(({ id }) => id === form.typeId) }))
+    .map(({ keptType, ...form }) => ({
+      form,
+      type: types.find(({ id }) => id === form.typeId) ?? keptType,
+    }))
     .filter(({ type }) => type);
   if (rows.length === 0) return null;
   return (

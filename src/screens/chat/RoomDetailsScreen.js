@@ -106,13 +106,14 @@ function Details({ room, refresh, navigation }) {
     const saved = await change.save({ add: ids });
     if (!saved) return;
     close();
-    if (saved.id !== room.id) navigation.popTo("Room", { id: saved.id });
+    if (saved.id !== room.id && navigation.isFocused())
+      navigation.popTo("Room", { id: saved.id });
   }
 
   async function leave() {
     if (!(await change.save({ leave: true }))) return;
     close();
-    navigation.popTo("Tabs", { screen: "Chat" });
+    if (navigation.isFocused()) navigation.popTo("Tabs", { screen: "Chat" });
   }
 
   return (

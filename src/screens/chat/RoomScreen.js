@@ -84,7 +84,8 @@ function FormerRoom({ id, room }) {
 }
 
 function Writing({ id, onSent }) {
-  return <Composer composer={useComposer(id)} onSent={onSent} />;
+  const composer = useComposer(id);
+  return <Composer key={composer.edition} {...{ composer, onSent }} />;
 }
 
 function Room({ id, navigation }) {

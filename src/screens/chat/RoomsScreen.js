@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useT } from "../../assets/locales";
 import { MemberSheet } from "../../components/chat/MemberSheet";
 import { RoomRow } from "../../components/chat/RoomRow";
@@ -14,6 +14,8 @@ function NewRoomSheet({ people, onStarted, onClose }) {
   const t = useT();
   const creation = useRoomCreation();
   const [name, setName] = useState("");
+  const isOpen = useRef(true);
+  useEffect(() => () => void (isOpen.current = false), []);
   const nameTooLong = creation.problem === "too_long";
   return (
     <MemberSheet
@@ -38,7 +40,7 @@ function NewRoomSheet({ people, onStarted, onClose }) {
       }
       onSave={async (memberIds) => {
         const room = await creation.save({ name, memberIds });
-        if (!room) return;
+        if (!room || !isOpen.current) return;
         onClose();
         onStarted(room.id);
       }}

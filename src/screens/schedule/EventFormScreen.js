@@ -7,7 +7,7 @@ import { PeopleSheet } from "../../components/PeopleSheet";
 import { Clashes } from "../../components/schedule/Clashes";
 import { EventTimes } from "../../components/schedule/EventTimes";
 import { nameList } from "../../components/schedule/wording";
-import { Screen, ScrollBody } from "../../components/Screen";
+import { FormBody, Screen } from "../../components/Screen";
 import { Loaded } from "../../components/States";
 import { TextField } from "../../components/TextField";
 import { deviceIsInJapanTime } from "../../helpers/japanTime";
@@ -58,7 +58,7 @@ function EventForm({ title, navigation, event, original, slot }) {
 
   return (
     <Screen title={title} footer={<FormFooter form={form} module="schedule" />}>
-      <ScrollBody>
+      <FormBody>
         <Card padded>
           <TextField
             required
@@ -97,7 +97,7 @@ function EventForm({ title, navigation, event, original, slot }) {
             {...form.text("place")}
           />
         </Card>
-      </ScrollBody>
+      </FormBody>
       <PeopleSheet
         multiple
         visible={choosing}

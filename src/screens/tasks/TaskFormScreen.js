@@ -7,7 +7,7 @@ import { ChoiceField, Field } from "../../components/Field";
 import { FormFooter } from "../../components/FormFooter";
 import { PeopleSheet } from "../../components/PeopleSheet";
 import { Wrap } from "../../components/Row";
-import { Screen, ScrollBody } from "../../components/Screen";
+import { FormBody, Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { Loaded } from "../../components/States";
 import { TextField } from "../../components/TextField";
@@ -49,7 +49,7 @@ function TaskForm({ task, navigation }) {
       title={t(task ? "tasks.edit" : "tasks.new")}
       footer={<FormFooter form={form} />}
     >
-      <ScrollBody>
+      <FormBody>
         <Card padded>
           <TextField
             required
@@ -100,7 +100,7 @@ function TaskForm({ task, navigation }) {
             {...form.text("description")}
           />
         </Card>
-      </ScrollBody>
+      </FormBody>
       <PeopleSheet
         visible={choosing}
         title={t("tasks.fields.assignee")}

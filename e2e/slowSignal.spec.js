@@ -1,0 +1,186 @@
+import { alertsReady } from "../testing/alerts.js";
+import { talker } from "../testing/chat.js";
+import { upload } from "../testing/uploads.js";
+import { expect, test } from "./fixtures.js";
+
+// Holds the next matching request until the function that it resolves to is called.
+async function holdNext({ page }, method, path) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  let taken = false;
+  await page.route(`**/api${path}`, async (route) => {
+    if (!taken && route.request().method() === method) {
+      taken = true;
+      await released;
+    }
+    await route.fallback();
+  });
+  return release;
+}
+
+// The server applies the write, and the phone hears nothing.
+async function saveUnheard(phone, path) {
+  await phone.page.route(`**/api${path}`, async (route) => {
+    if (route.request().method() === "GET") return route.fallback();
+    await route.fetch();
+    return route.abort();
+  });
+  await phone.press("Save");
+  await expect(phone.text("Needs connection")).toBeVisible();
+  await phone.page.unroute(`**/api${path}`);
+  await expect(phone.text(/^Offline/)).toHaveCount(0);
+}
+
+const titlesOf = async (account) =>
+  (await account.get("/tasks")).items.map(({ title }) => title).sort();
+
+for (const [answer, titles] of [
+  ["Save this as a new one", ["一つ目", "二つ目"]],
+  ["Replace it with this", ["二つ目"]],
+])
+  test(`typing over a task whose reply was lost asks first: ${answer}`, async ({
+    phone,
+    standIn,
+  }) => {
+    const staff = await standIn.signIn("sakura", "staff");
+    await phone.signIn("sakura", "staff");
+    await phone.press("New task");
+    await phone.field("Title").fill("一つ目");
+    await saveUnheard(phone, "/tasks");
+    await phone.restart();
+    await phone.press("New task");
+    await phone.field("Title").fill("二つ目");
+    await phone.press("Save");
+    await phone.press(answer);
+    await expect(phone.text("Task created")).toBeVisible();
+    expect(await titlesOf(staff)).toEqual(titles);
+  });
+
+test("an edit whose reply was lost can be changed back", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  await staff.post("/tasks", { title: "元の題" });
+  await phone.signIn("sakura", "staff");
+  await phone.openFromMore("Tasks");
+  await phone.press(/^元の題/);
+  await phone.press("Edit");
+  await phone.field("Title").fill("別の題");
+  await saveUnheard(phone, "/tasks/*");
+  await phone.field("Title").fill("元の題");
+  await phone.press("Save");
+  await expect(phone.text("Task saved")).toBeVisible();
+  expect(await titlesOf(staff)).toEqual(["元の題"]);
+});
+
+test("what is typed during a save stays, and joins the same task", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  await phone.signIn("sakura", "staff");
+  await phone.press("New task");
+  await phone.field("Title").fill("発注");
+  const release = await holdNext(phone, "POST", "/tasks");
+  await phone.press("Save");
+  await phone.field("Description").fill("手袋も");
+  release();
+  await expect(phone.text(/^Saved, except/)).toBeVisible();
+  await phone.press("Save");
+  await expect(phone.text("Task created")).toBeVisible();
+  expect((await staff.get("/tasks")).items).toMatchObject([
+    { title: "発注", description: "手袋も" },
+  ]);
+});
+
+async function withTwoFiles(phone, standIn) {
+  const staff = await standIn.signIn("sakura", "staff");
+  for (const name of ["a.txt", "b.txt"]) await upload(staff, name, "x");
+  await phone.signIn("sakura", "staff");
+  await phone.openFromMore(/^Files/);
+  return async () => (await staff.get("/files")).items.map(({ name }) => name);
+}
+
+test("a second delete waits for the first", async ({ phone, standIn }) => {
+  const names = await withTwoFiles(phone, standIn);
+  const release = await holdNext(phone, "DELETE", "/files/*");
+  for (const name of ["a.txt", "b.txt"]) {
+    await phone.press(`Actions: ${name}`);
+    await phone.press("Delete");
+    await phone.text(/^Delete this file/).waitFor();
+    await phone.press("Delete");
+    await expect(phone.page.getByRole("dialog")).toHaveCount(0);
+  }
+  release();
+  await expect.poll(names).toEqual([]);
+});
+
+test("a late rename leaves the next dialog alone", async ({
+  phone,
+  standIn,
+}) => {
+  const names = await withTwoFiles(phone, standIn);
+  const release = await holdNext(phone, "PATCH", "/files/*");
+  await phone.press("Actions: a.txt");
+  await phone.press("Rename");
+  await phone.field("File name").fill("c");
+  await phone.press("Save");
+  await phone.page.keyboard.press("Escape");
+  await phone.press("Actions: b.txt");
+  await phone.press("Rename");
+  await phone.field("File name").fill("d");
+  release();
+  await phone.page.getByText("c.txt", { exact: true }).waitFor();
+  await phone.press("Save");
+  await expect.poll(names).toEqual(["c.txt", "d.txt"]);
+});
+
+async function withTwoRooms(phone, standIn) {
+  const [staff, approver] = await Promise.all(
+    ["staff", "approver"].map((who) => talker(standIn, who)),
+  );
+  const rooms = [
+    await staff.startRoom("一班", approver),
+    await staff.startRoom("二班", approver),
+  ];
+  await phone.signIn("sakura", "staff");
+  await phone.tab("Chat").click();
+  await phone.press(/^一班/);
+  return { staff, approver, rooms };
+}
+
+test("leaving a room slowly does not close the next one", async ({
+  phone,
+  standIn,
+}) => {
+  await withTwoRooms(phone, standIn);
+  const release = await holdNext(phone, "PATCH", "/rooms/*");
+  await phone.press("Room details");
+  await phone.press("Leave room");
+  await phone.press("Leave");
+  await phone.page.keyboard.press("Escape");
+  await phone.press("Back");
+  await phone.press("Back");
+  await phone.press(/^二班/);
+  release();
+  await expect(phone.page.getByText("一班")).toHaveCount(0);
+  await phone.field("Message").fill("まだここ");
+});
+
+test("a room opened again by an alert shares one draft", async ({
+  phone,
+  standIn,
+}) => {
+  const { approver, rooms } = await withTwoRooms(phone, standIn);
+  await phone.field("Message").fill("前半");
+  await phone.press("Room details");
+  await alertsReady(standIn, "sakura");
+  await approver.say(rooms[0].id, "見て");
+  await phone.press("Open");
+  await expect(phone.field("Message")).toHaveValue("前半");
+  await phone.field("Message").fill("前半と後半");
+  await phone.press("Back");
+  await phone.press("Back");
+  await expect(phone.field("Message")).toHaveValue("前半と後半");
+});
