@@ -1,6 +1,7 @@
 import { alertsReady } from "../testing/alerts.js";
 import { talker } from "../testing/chat.js";
 import { upload } from "../testing/uploads.js";
+import { approvalsOf, startExpenses } from "./approvalSteps.js";
 import { expect, test } from "./fixtures.js";
 
 // Holds the next matching request until the function that it resolves to is called.
@@ -36,7 +37,7 @@ const titlesOf = async (account) =>
 
 for (const [answer, titles] of [
   ["Save this as a new one", ["一つ目", "二つ目"]],
-  ["Replace it with this", ["二つ目"]],
+  ["Replace the earlier one", ["二つ目"]],
 ])
   test(`typing over a task whose reply was lost asks first: ${answer}`, async ({
     phone,
@@ -51,7 +52,7 @@ for (const [answer, titles] of [
     await phone.press("New task");
     await phone.field("Title").fill("二つ目");
     await phone.press("Save");
-    await phone.press(answer);
+    await phone.press(new RegExp(`^${answer}`));
     await expect(phone.text("Task created")).toBeVisible();
     expect(await titlesOf(staff)).toEqual(titles);
   });
@@ -126,6 +127,7 @@ test("a late rename leaves the next dialog alone", async ({
   await phone.press("Rename");
   await phone.field("File name").fill("c");
   await phone.press("Save");
+  await expect(phone.field("File name")).not.toBeEditable();
   await phone.page.keyboard.press("Escape");
   await phone.press("Actions: b.txt");
   await phone.press("Rename");
@@ -183,4 +185,116 @@ test("a room opened again by an alert shares one draft", async ({
   await phone.press("Back");
   await phone.press("Back");
   await expect(phone.field("Message")).toHaveValue("前半と後半");
+});
+
+test("a room's rename that fails late is told, and leaves the next sheet open", async ({
+  phone,
+  standIn,
+}) => {
+  await withTwoRooms(phone, standIn);
+  const release = await holdNext(phone, "PATCH", "/rooms/*");
+  await standIn.control("faults", {
+    method: "PATCH",
+    status: 500,
+    error: "server_error",
+  });
+  await phone.press("Room details");
+  await phone.press(/^Rename/);
+  await phone.page.getByRole("dialog").getByRole("textbox").fill("三班");
+  await phone.press("Save");
+  await phone.page.keyboard.press("Escape");
+  await phone.press(/^Add people/);
+  release();
+  const failure = /^The server had a problem/;
+  await expect(phone.text(failure)).toBeVisible();
+  await expect(phone.page.getByRole("dialog")).toBeVisible();
+  await expect(phone.page.getByRole("dialog").getByText(failure)).toHaveCount(
+    0,
+  );
+});
+
+test("an application cannot be changed while it is sent", async ({ phone }) => {
+  await startExpenses(await approvalsOf(phone, "staff"));
+  await phone.field("金額").fill("100");
+  const release = await holdNext(phone, "POST", "/applications");
+  await phone.press("Save draft");
+  await expect(phone.field("金額")).not.toBeEditable();
+  release();
+  await expect(phone.button(/^経費精算.*Draft.*100/)).toBeVisible();
+});
+
+async function followAlertTo(phone, standIn, title) {
+  const [me, boss] = await Promise.all(
+    ["staff", "approver"].map((who) => standIn.signIn("sakura", who)),
+  );
+  await alertsReady(standIn, "sakura");
+  await boss.post("/tasks", { title, assigneeId: me.user.id });
+  await phone.press("Open");
+  await expect(phone.role("heading", title)).toBeVisible();
+}
+
+test("a form that was saved under another screen is gone on return", async ({
+  phone,
+  standIn,
+}) => {
+  await phone.signIn("sakura", "staff");
+  await phone.press("New task");
+  await phone.field("Title").fill("発注");
+  const release = await holdNext(phone, "POST", "/tasks");
+  await phone.press("Save");
+  await followAlertTo(phone, standIn, "点検");
+  release();
+  await expect(phone.text("Task created")).toBeVisible();
+  await phone.press("Back");
+  await expect(phone.tab("Home")).toBeVisible();
+});
+
+test("an edit that was finished in a second form closes the first", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  await phone.signIn("sakura", "staff");
+  await followAlertTo(phone, standIn, "点検");
+  await phone.press("Edit");
+  await phone.field("Description").fill("前半");
+  const boss = await standIn.signIn("sakura", "approver");
+  const [{ id }] = (await staff.get("/tasks")).items;
+  for (const { user } of [boss, staff])
+    await boss.call("PATCH", `/tasks/${id}`, { assigneeId: user.id });
+  await phone.press("Open");
+  await phone.press("Edit");
+  await expect(phone.field("Description")).toHaveValue("前半");
+  await phone.field("Description").fill("前半と後半");
+  await phone.press("Save");
+  await expect(phone.text("Task saved")).toBeVisible();
+  await phone.press("Back");
+  await expect(phone.page.locator("textarea")).toHaveCount(0);
+  await expect(phone.text("前半と後半")).toBeVisible();
+});
+
+test("a field that was refused and changed back is not sent again", async ({
+  phone,
+  standIn,
+}) => {
+  const staff = await standIn.signIn("sakura", "staff");
+  const { id } = await staff.post("/tasks", { title: "元の題" });
+  await phone.signIn("sakura", "staff");
+  await phone.openFromMore("Tasks");
+  await phone.press(/^元の題/);
+  await phone.press("Edit");
+  await standIn.control("faults", {
+    method: "PATCH",
+    status: 422,
+    error: "invalid",
+  });
+  await phone.field("Title").fill("別の題");
+  await phone.press("Save");
+  await expect(phone.text("Please check what you entered.")).toBeVisible();
+  await staff.call("PATCH", `/tasks/${id}`, { title: "同僚の題" });
+  await phone.field("Title").fill("元の題");
+  await phone.field("Description").fill("追記");
+  await phone.press("Save");
+  await expect(phone.text("Task saved")).toBeVisible();
+  expect(await titlesOf(staff)).toEqual(["同僚の題"]);
 });

@@ -5,6 +5,7 @@ import { radius, space, themed } from "../assets/theme";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
+import { SendingContext } from "./TextField";
 import { Tile } from "./Tile";
 
 export function Dialog({
@@ -70,7 +71,7 @@ export function Dialog({
               </Text>
             ) : null}
           </View>
-          {children}
+          <SendingContext value={Boolean(busy)}>{children}</SendingContext>
         </ScrollView>
         <View style={styles.buttons}>
           <Button

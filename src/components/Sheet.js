@@ -102,7 +102,7 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     paddingLeft: space.gutter,
     paddingRight: space.small,
-    paddingBottom: space.tiny,
+    paddingVertical: space.tiny,
   },
   grip: {
     alignSelf: "center",

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { TextInput, View } from "react-native";
 import { useT } from "../assets/locales";
 import {
@@ -18,6 +18,9 @@ import { Text, typeStyle } from "./Text";
 const COUNTER_FROM = 0.9;
 const SEARCH_DELAY = 200;
 
+// True while what the fields hold is being sent, when anything more typed would be left behind.
+export const SendingContext = createContext(false);
+
 // Uncontrolled, with no maxLength: either would break a Japanese conversion in progress.
 export function BareInput({ defaultValue, style, ...props }) {
   const styles = useStyles();
@@ -27,6 +30,7 @@ export function BareInput({ defaultValue, style, ...props }) {
     <TextInput
       placeholderTextColor={palette.placeholder}
       selectionColor={palette.accent}
+      readOnly={useContext(SendingContext)}
       {...props}
       defaultValue={firstValue}
       style={[styles.input, style]}

@@ -1,5 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import {
+  useFocusEffect,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
 import { isRefusal } from "../api/failure";
 import { useT } from "../assets/locales";
 import { isGone } from "../helpers/errors";
@@ -54,8 +58,9 @@ export function useRecordForm({
   const latest = useRef({
     values,
     attempt: start.draft?.attempt,
+    kept: start.draft,
     sent: {},
-    saved: false,
+    finished: false,
   });
 
   const differences = (next, base) => changesBetween(next, base, together);
@@ -63,14 +68,28 @@ export function useRecordForm({
   function keepDraft() {
     const { values: now, attempt } = latest.current;
     const changes = differences(now, start.initial);
-    return keep(
-      isEmpty(changes) && !attempt ? undefined : { changes, attempt },
-    );
+    latest.current.kept =
+      isEmpty(changes) && !attempt ? undefined : { changes, attempt };
+    return keep(latest.current.kept);
   }
+
+  const ownsDraft = useCallback(
+    () => connection.drafts.get(draftName) === latest.current.kept,
+    [connection, draftName],
+  );
+  const dropDraft = () => ownsDraft() && keep(undefined);
+
+  // While another screen covered it, the form may have been saved, or opened again and finished up there.
+  useFocusEffect(
+    useCallback(() => {
+      latest.current.finished ||= !ownsDraft();
+      if (latest.current.finished) navigation.goBack();
+    }, [navigation, ownsDraft]),
+  );
 
   function set(changes) {
     latest.current.values = { ...latest.current.values, ...changes };
-    latest.current.saved = false;
+    latest.current.finished = false;
     setValues(latest.current.values);
     setErrors((shown) =>
       Object.fromEntries(
@@ -82,11 +101,14 @@ export function useRecordForm({
 
   // An earlier update may have been applied, so its fields go again even if they have been changed back.
   function sendChanges(request, recordId, record, base) {
+    const { sent } = latest.current;
     const changes = differences(record, base);
-    for (const name of Object.keys(latest.current.sent))
-      changes[name] = record[name];
+    for (const name of Object.keys(sent)) changes[name] = record[name];
     latest.current.sent = changes;
-    return update(request, recordId, changes);
+    return update(request, recordId, changes).catch((error) => {
+      if (isRefusal(error)) latest.current.sent = sent;
+      throw error;
+    });
   }
 
   // A create whose reply was lost is repeated unchanged, and later edits follow as an update: never a second record.
@@ -132,11 +154,16 @@ export function useRecordForm({
     )
       return true;
     const choice = await ask({
-      title: t("common.earlier.title", { title: attempt.record.title }),
-      options: ["separate", "correct"].map((value) => ({
-        value,
-        title: t(`common.earlier.${value}`),
-      })),
+      title: t("common.earlier.title"),
+      options: [
+        { value: "separate", icon: "add", title: t("common.earlier.separate") },
+        {
+          value: "correct",
+          icon: "pencil-outline",
+          title: t("common.earlier.correct"),
+          subtitle: attempt.record.title,
+        },
+      ],
     });
     if (choice === "separate") forgetAttempt();
     if (choice === "correct") latest.current.attempt = { ...attempt };
@@ -166,8 +193,8 @@ export function useRecordForm({
     if (!succeeded) return;
     if (!isEmpty(differences(latest.current.values, submitted)))
       return setOvertaken(true);
-    latest.current.saved = true;
-    await keep(undefined);
+    latest.current.finished = true;
+    await dropDraft();
     onSaved(result);
   }
 
@@ -181,8 +208,8 @@ export function useRecordForm({
         action: t("common.discard"),
         cancel: t("common.leave.stay"),
       };
-      if (!latest.current.saved && !(await ask(question))) return;
-      keep(undefined);
+      if (!latest.current.finished && !(await ask(question))) return;
+      dropDraft();
       navigation.dispatch(data.action);
     },
   );

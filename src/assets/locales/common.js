@@ -50,9 +50,9 @@ export const en = {
   overtaken:
     "Saved, except for what you changed meanwhile. Save again to add it.",
   earlier: {
-    title: "“%{title}” may already be saved",
+    title: "Your earlier entry may be saved",
     separate: "Save this as a new one",
-    correct: "Replace it with this",
+    correct: "Replace the earlier one",
   },
   crashed: {
     title: "Something went wrong",
@@ -155,9 +155,9 @@ export const ja = {
   },
   overtaken: "保存しました。保存中に変更した内容は、もう一度保存してください。",
   earlier: {
-    title: "「%{title}」は保存済みの可能性があります",
+    title: "前回の入力は保存済みかもしれません",
     separate: "別のものとして保存",
-    correct: "この内容で上書き",
+    correct: "前回の入力を上書き",
   },
   crashed: {
     title: "問題が発生しました",

@@ -21,8 +21,8 @@ import { makesPair, newRoom, roomChanges } from "../../rules/chat";
 import { validate } from "../../rules/fields";
 import { useWaitingTrays } from "../files/useWaitingTrays";
 import { useCache, useConnection } from "../useConnection";
+import { useDialogWrite } from "../useDialogWrite";
 import { useRecord } from "../useServerData";
-import { useWrite } from "../useWrite";
 
 const NAMES_IN_A_TITLE = 6;
 
@@ -142,24 +142,18 @@ function storeRoom(client, room, input) {
   );
 }
 
-// save(input) resolves to the room, or to nothing with `problem` set to an error code.
 function useRoomWrite(schema, send) {
-  const [problem, setProblem] = useState();
-  const write = useWrite({
-    quiet: true,
+  const write = useDialogWrite({
+    module: "chat",
     roots: ["room"],
     store: storeRoom,
     send,
   });
   async function save(input) {
     const { value, fields } = validate(schema, input);
-    const { result, error } = fields
-      ? { error: { fields } }
-      : await write.run(value);
-    setProblem(Object.values(error?.fields ?? {})[0] ?? error?.code);
-    return result;
+    return fields ? write.refuse(fields) : write.save(value);
   }
-  return { save, busy: write.busy, problem, clear: () => setProblem() };
+  return { ...write, save };
 }
 
 // A pair that is already listed opens at once, also offline.

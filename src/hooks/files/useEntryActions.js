@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import {
   changeFile,
   changeFolder,
@@ -12,6 +12,7 @@ import { dropFile, editFolders, storeFile } from "../../libs/files/queries";
 import { validate } from "../../rules/fields";
 import { mayChangeFile, mayChangeFolder, typedName } from "../../rules/files";
 import { useConnection, useMe } from "../useConnection";
+import { useDialogWrite } from "../useDialogWrite";
 import { useAsk, useToast } from "../useFeedback";
 import { useWrite } from "../useWrite";
 
@@ -37,12 +38,9 @@ export function actionsFor(entry, me, searching) {
 
 // The name dialog's state. Its entry is a file, a folder, or a folder with no id yet.
 export function useNaming() {
-  const toast = useToast();
   const [entry, setEntry] = useState(null);
-  const showings = useRef(0);
-  const [error, setError] = useState();
-  const write = useWrite({
-    quiet: true,
+  const write = useDialogWrite({
+    module: "files",
     roots: ["file", "folder"],
     send(request, { id, isFolder, parentId, name }) {
       if (!id) return createFolder(request, { name, parentId });
@@ -58,31 +56,24 @@ export function useNaming() {
   });
 
   function show(next) {
-    showings.current += 1;
+    write.clear();
     setEntry(next);
-    setError(undefined);
   }
 
   async function submit(typed) {
     const { value, fields } = validate(typedName, typed);
-    if (fields) return setError(fields.body);
+    if (fields) return write.refuse(fields);
     const name = entry.isFolder ? value : keepingExtension(value, entry.name);
-    if (name === entry.name) return show(null);
-    const showing = showings.current;
-    const { succeeded, error: failure } = await write.run({ ...entry, name });
-    const code = Object.values(failure?.fields ?? {})[0] ?? failure?.code;
-    // The dialog may have been closed meanwhile, or opened on another entry.
-    if (showing !== showings.current)
-      return code && toast.failure({ code }, "files");
-    return succeeded ? show(null) : setError(code);
+    if (name === entry.name || (await write.save({ ...entry, name })))
+      show(null);
   }
 
   return {
     entry,
-    error,
+    error: write.problem,
     busy: write.busy,
     show,
-    onChange: () => setError(undefined),
+    onChange: () => write.problem && write.clear(),
     onSubmit: submit,
     onClose: () => show(null),
   };
@@ -102,7 +93,8 @@ export function useMoving() {
 
   async function moveTo(folderId, folder) {
     setFile(null);
-    if (folderId === file.folderId) return;
+    // A move that is under way has not changed `file` yet.
+    if (folderId === file.folderId && !write.busy) return;
     const { succeeded } = await write.run({ id: file.id, folderId });
     if (succeeded) toast(t("files.moved", { folder }));
   }
@@ -125,7 +117,9 @@ function useRemoval() {
     module: "files",
     roots: ["file", "folder"],
     send: (request, { id, isFolder }) =>
-      (isFolder ? deleteFolder : deleteFile)(request, id),
+      (isFolder ? deleteFolder : deleteFile)(request, id).catch((error) => {
+        if (error.status !== 404) throw error;
+      }),
     store(client, result, { id, isFolder }) {
       if (isFolder)
         return editFolders(client, (folders) => withoutId(folders, id));

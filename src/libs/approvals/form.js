@@ -43,9 +43,8 @@ export function openForm(
   const kept = () => drafts.get(name());
   const typed = () => kept()?.values ?? saved;
 
-  // A saved draft's trays do not name its type, so without this record they would be out of reach once it is gone.
+  // Trays do not describe their form, so without this record they would be out of reach once its draft or type is gone.
   const holdsFiles = () =>
-    Boolean(id) &&
     uploads.groups().some((group) => group.startsWith(`${name()}:`));
 
   const keep = (next, attempt) =>

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useT } from "../../assets/locales";
 import { ButtonPair } from "../../components/approvals/ButtonPair";
 import { FormField } from "../../components/approvals/FormField";
@@ -9,6 +9,7 @@ import { Card, Section } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { FormBody, Screen } from "../../components/Screen";
 import { Loaded } from "../../components/States";
+import { SendingContext } from "../../components/TextField";
 import { useApplicationForm } from "../../hooks/approvals/useApplicationForm";
 import { useFormSource } from "../../hooks/approvals/useFormSource";
 import { useDraftDeletion } from "../../hooks/approvals/useOwnActions";
@@ -144,9 +145,11 @@ function Form({ type, isWithdrawn, draft, onEdit, navigation }) {
             onPress={startOver}
           />
         </Notice>
-        <Card padded key={form.restarts}>
-          {fields.map(renderField)}
-        </Card>
+        <SendingContext value={Boolean(form.busy)}>
+          <Card padded key={form.restarts} style={form.busy && styles.sending}>
+            {fields.map(renderField)}
+          </Card>
+        </SendingContext>
         {type.approverChain.length > 0 && (
           <Section title={t("approvals.chain")}>
             <Card padded>
@@ -184,3 +187,5 @@ export function ApplicationFormScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sending: { pointerEvents: "none" } });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useState } from "react";
 import { useT } from "../../assets/locales";
 import { MemberSheet } from "../../components/chat/MemberSheet";
 import { RoomRow } from "../../components/chat/RoomRow";
@@ -14,8 +14,6 @@ function NewRoomSheet({ people, onStarted, onClose }) {
   const t = useT();
   const creation = useRoomCreation();
   const [name, setName] = useState("");
-  const isOpen = useRef(true);
-  useEffect(() => () => void (isOpen.current = false), []);
   const nameTooLong = creation.problem === "too_long";
   return (
     <MemberSheet
@@ -32,6 +30,7 @@ function NewRoomSheet({ people, onStarted, onClose }) {
           <TextField
             label={t("chat.roomName")}
             limit={TITLE_LIMIT}
+            readOnly={creation.busy}
             error={nameTooLong && creation.problem}
             defaultValue={name}
             onChangeText={setName}
@@ -40,7 +39,7 @@ function NewRoomSheet({ people, onStarted, onClose }) {
       }
       onSave={async (memberIds) => {
         const room = await creation.save({ name, memberIds });
-        if (!room || !isOpen.current) return;
+        if (!room) return;
         onClose();
         onStarted(room.id);
       }}
