@@ -4,31 +4,15 @@ import {
   usePreventRemove,
 } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { isRefusal } from "../api/failure";
 import { useT } from "../assets/locales";
-import { isGone } from "../helpers/errors";
+import { changesBetween, createSaving, isEmpty } from "../libs/recordSaving";
 import { validate } from "../rules/fields";
 import { useConnection } from "./useConnection";
 import { useDraftKeeper } from "./useDraft";
 import { useAsk } from "./useFeedback";
 import { useWrite } from "./useWrite";
 
-// Fields that belong `together` change together, so half of them never meets someone else's other half.
-function changesBetween(next, base, together) {
-  const changed = Object.keys(next).filter(
-    (name) => JSON.stringify(next[name]) !== JSON.stringify(base[name]),
-  );
-  if (changed.some((name) => together.includes(name)))
-    changed.push(...together);
-  return Object.fromEntries(
-    Object.entries(next).filter(([name]) => changed.includes(name)),
-  );
-}
-
-const isEmpty = (object) => Object.keys(object).length === 0;
-
 // A form that creates a record, or with `id` edits one. What is typed is a draft until it is saved or discarded.
-// An edit sends only what was changed, so it never undoes someone else's change to another field.
 export function useRecordForm({
   id,
   initial,
@@ -55,19 +39,21 @@ export function useRecordForm({
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState();
   const [overtaken, setOvertaken] = useState(false);
-  const latest = useRef({
-    values,
-    attempt: start.draft?.attempt,
-    kept: start.draft,
-    sent: {},
-    finished: false,
-  });
+  const [saves] = useState(() =>
+    createSaving(connection, {
+      attempt: start.draft?.attempt,
+      together,
+      create,
+      update,
+    }),
+  );
+  const latest = useRef({ values, kept: start.draft, finished: false });
 
   const differences = (next, base) => changesBetween(next, base, together);
 
   function keepDraft() {
-    const { values: now, attempt } = latest.current;
-    const changes = differences(now, start.initial);
+    const attempt = saves.attempt();
+    const changes = differences(latest.current.values, start.initial);
     latest.current.kept =
       isEmpty(changes) && !attempt ? undefined : { changes, attempt };
     return keep(latest.current.kept);
@@ -99,60 +85,9 @@ export function useRecordForm({
     keepDraft();
   }
 
-  // An earlier update may have been applied, so its fields go again even if they have been changed back.
-  function sendChanges(request, recordId, record, base) {
-    const { sent } = latest.current;
-    const changes = differences(record, base);
-    for (const name of Object.keys(sent)) changes[name] = record[name];
-    latest.current.sent = changes;
-    return update(request, recordId, changes).catch((error) => {
-      if (isRefusal(error)) latest.current.sent = sent;
-      throw error;
-    });
-  }
-
-  // A create whose reply was lost is repeated unchanged, and later edits follow as an update: never a second record.
-  async function createOnce(request, record) {
-    const attempt = (latest.current.attempt ??= {
-      key: connection.device.newId(),
-      record,
-    });
-    await keepDraft();
-    const created = await create(
-      connection.requestOnce(attempt.key),
-      attempt.record,
-    ).catch((error) => {
-      if (isRefusal(error)) forgetAttempt();
-      throw error;
-    });
-    if (
-      isEmpty({
-        ...latest.current.sent,
-        ...differences(record, attempt.record),
-      })
-    )
-      return created;
-    return sendChanges(request, created.id, record, attempt.record).catch(
-      (error) => {
-        if (!isGone(error)) throw error;
-        forgetAttempt();
-        return createOnce(request, record);
-      },
-    );
-  }
-
-  const forgetAttempt = () =>
-    Object.assign(latest.current, { attempt: undefined, sent: {} });
-
   // What an earlier form sent may be stored by now, and only the user knows whether this corrects it.
   async function settleEarlierAttempt(record) {
-    const { attempt } = latest.current;
-    if (
-      !attempt ||
-      attempt !== start.draft?.attempt ||
-      isEmpty(differences(record, attempt.record))
-    )
-      return true;
+    if (!saves.wouldReplaceEarlier(record)) return true;
     const choice = await ask({
       title: t("common.earlier.title"),
       options: [
@@ -161,12 +96,12 @@ export function useRecordForm({
           value: "correct",
           icon: "pencil-outline",
           title: t("common.earlier.correct"),
-          subtitle: attempt.record.title,
+          subtitle: saves.attempt().record.title,
         },
       ],
     });
-    if (choice === "separate") forgetAttempt();
-    if (choice === "correct") latest.current.attempt = { ...attempt };
+    if (choice === "separate") saves.startAfresh();
+    if (choice === "correct") saves.allowReplacing();
     return Boolean(choice);
   }
 
@@ -176,8 +111,8 @@ export function useRecordForm({
     store,
     send: (request, record) =>
       id
-        ? sendChanges(request, id, record, toRecord(start.initial))
-        : createOnce(request, record),
+        ? saves.updateFrom(toRecord(start.initial), request, id, record)
+        : saves.createOnce(request, record, keepDraft),
   });
 
   async function submit() {
