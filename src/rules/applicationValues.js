@@ -17,6 +17,12 @@ const fileIds = v.pipe(
   v.maxLength(FILES_PER_FIELD, "too_many_files"),
 );
 
+// One that comes as a number is held to the digits that could be typed, and is never rounded to fit.
+function numberIn(value, unit) {
+  if (typeof value === "string") return readNumber(value, unit);
+  return readNumber(formatNumber(value)) === value ? value : NaN;
+}
+
 const SCHEMAS = new Map(
   Object.entries({
     text,
@@ -24,12 +30,7 @@ const SCHEMAS = new Map(
     number: ({ unit }) =>
       v.pipe(
         v.union([v.string(), v.number()]),
-        v.transform((value) =>
-          readNumber(
-            typeof value === "number" ? formatNumber(value) : value,
-            unit,
-          ),
-        ),
+        v.transform((value) => numberIn(value, unit)),
         v.number("invalid_number"),
       ),
     date: () => date,

@@ -16,6 +16,7 @@ test("each kind of field is checked on submit", () => {
     [field("text"), "あ".repeat(201), { error: "too_long" }],
     [field("number"), 0, 0],
     [field("number"), 1e-7, 1e-7],
+    [field("number"), 0.1 + 0.2, { error: "invalid_number" }],
     [field("number"), "￥１２，８００", 12800],
     [field("number"), "1万", { error: "invalid_number" }],
     [field("date"), "2027-02-30", { error: "invalid_date" }],
