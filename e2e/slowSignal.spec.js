@@ -19,17 +19,28 @@ async function holdNext({ page }, method, path) {
   return release;
 }
 
-// The server applies the write, and the phone hears nothing.
-async function saveUnheard(phone, path) {
-  await phone.page.route(`**/api${path}`, async (route) => {
-    if (route.request().method() === "GET") return route.fallback();
-    await route.fetch();
-    return route.abort();
+// The server applies the write, and the phone hears nothing, however often the browser repeats it.
+async function saveUnheard(phone, standIn, method) {
+  await standIn.control("faults", {
+    method,
+    path: "/tasks",
+    dropReply: true,
+    times: 9,
   });
   await phone.press("Save");
   await expect(phone.text("Needs connection")).toBeVisible();
-  await phone.page.unroute(`**/api${path}`);
+  await standIn.control("clear-faults");
   await expect(phone.text(/^Offline/)).toHaveCount(0);
+}
+
+async function editTask(phone, standIn, title) {
+  const staff = await standIn.signIn("sakura", "staff");
+  const { id } = await staff.post("/tasks", { title });
+  await phone.signIn("sakura", "staff");
+  await phone.openFromMore("Tasks");
+  await phone.press(new RegExp(`^${title}`));
+  await phone.press("Edit");
+  return { staff, id };
 }
 
 const titlesOf = async (account) =>
@@ -47,7 +58,7 @@ for (const [answer, titles] of [
     await phone.signIn("sakura", "staff");
     await phone.press("New task");
     await phone.field("Title").fill("一つ目");
-    await saveUnheard(phone, "/tasks");
+    await saveUnheard(phone, standIn, "POST");
     await phone.restart();
     await phone.press("New task");
     await phone.field("Title").fill("二つ目");
@@ -61,14 +72,9 @@ test("an edit whose reply was lost can be changed back", async ({
   phone,
   standIn,
 }) => {
-  const staff = await standIn.signIn("sakura", "staff");
-  await staff.post("/tasks", { title: "元の題" });
-  await phone.signIn("sakura", "staff");
-  await phone.openFromMore("Tasks");
-  await phone.press(/^元の題/);
-  await phone.press("Edit");
+  const { staff } = await editTask(phone, standIn, "元の題");
   await phone.field("Title").fill("別の題");
-  await saveUnheard(phone, "/tasks/*");
+  await saveUnheard(phone, standIn, "PATCH");
   await phone.field("Title").fill("元の題");
   await phone.press("Save");
   await expect(phone.text("Task saved")).toBeVisible();
@@ -149,7 +155,7 @@ async function withTwoRooms(phone, standIn) {
   await phone.signIn("sakura", "staff");
   await phone.tab("Chat").click();
   await phone.press(/^一班/);
-  return { staff, approver, rooms };
+  return { approver, rooms };
 }
 
 test("leaving a room slowly does not close the next one", async ({
@@ -277,12 +283,7 @@ test("a field that was refused and changed back is not sent again", async ({
   phone,
   standIn,
 }) => {
-  const staff = await standIn.signIn("sakura", "staff");
-  const { id } = await staff.post("/tasks", { title: "元の題" });
-  await phone.signIn("sakura", "staff");
-  await phone.openFromMore("Tasks");
-  await phone.press(/^元の題/);
-  await phone.press("Edit");
+  const { staff, id } = await editTask(phone, standIn, "元の題");
   await standIn.control("faults", {
     method: "PATCH",
     status: 422,

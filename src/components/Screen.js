@@ -83,7 +83,13 @@ export function Screen({ plain, footer, floatingButton, children, ...frame }) {
   );
 }
 
-function Scrolled({ Scroller, onRefresh, flush, children, ...props }) {
+export function ScrollBody({
+  Scroller = ScrollView,
+  onRefresh,
+  flush,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + space.large;
   return (
@@ -98,13 +104,9 @@ function Scrolled({ Scroller, onRefresh, flush, children, ...props }) {
   );
 }
 
-export const ScrollBody = (props) => (
-  <Scrolled Scroller={ScrollView} {...props} />
-);
-
 // iOS does not bring a focused field back into a view that the keyboard has shortened.
 export const FormBody = (props) => (
-  <Scrolled
+  <ScrollBody
     Scroller={KeyboardAwareScrollView}
     bottomOffset={CLEAR_OF_FOOTER}
     {...props}

@@ -30,7 +30,7 @@ export function useRecordForm({
   const ask = useAsk();
   const navigation = useNavigation();
   const connection = useConnection();
-  const keep = useDraftKeeper(draftName);
+  const { keep, isOwn } = useDraftKeeper(draftName);
   const [start] = useState(() => ({
     initial,
     draft: connection.drafts.get(draftName),
@@ -47,30 +47,26 @@ export function useRecordForm({
       update,
     }),
   );
-  const latest = useRef({ values, kept: start.draft, finished: false });
+  const latest = useRef({ values, finished: false });
 
   const differences = (next, base) => changesBetween(next, base, together);
 
   function keepDraft() {
     const attempt = saves.attempt();
     const changes = differences(latest.current.values, start.initial);
-    latest.current.kept =
-      isEmpty(changes) && !attempt ? undefined : { changes, attempt };
-    return keep(latest.current.kept);
+    return keep(
+      isEmpty(changes) && !attempt ? undefined : { changes, attempt },
+    );
   }
 
-  const ownsDraft = useCallback(
-    () => connection.drafts.get(draftName) === latest.current.kept,
-    [connection, draftName],
-  );
-  const dropDraft = () => ownsDraft() && keep(undefined);
+  const dropDraft = () => isOwn() && keep(undefined);
 
   // While another screen covered it, the form may have been saved, or opened again and finished up there.
   useFocusEffect(
     useCallback(() => {
-      latest.current.finished ||= !ownsDraft();
+      latest.current.finished ||= !isOwn();
       if (latest.current.finished) navigation.goBack();
-    }, [navigation, ownsDraft]),
+    }, [navigation, isOwn]),
   );
 
   function set(changes) {

@@ -6,6 +6,7 @@ import {
   safeName,
 } from "../helpers/fileNames.js";
 import { compare } from "../helpers/order.js";
+import { remembered } from "../helpers/remembered.js";
 import { searchMatcher, sortKey } from "../helpers/search.js";
 import { countBytes } from "../helpers/typedInput.js";
 import { id, instant } from "./fields.js";
@@ -141,8 +142,10 @@ export function folderTree(folders) {
   return under(null, 0);
 }
 
+const sortKeyOf = remembered(sortKey);
+
 const ORDERS = {
-  name: (a, b) => compare(sortKey(a.name), sortKey(b.name)),
+  name: (a, b) => compare(sortKeyOf(a.name), sortKeyOf(b.name)),
   newest: (a, b) => compare(b.createdAt, a.createdAt),
   largest: (a, b) => b.sizeBytes - a.sizeBytes,
 };

@@ -15,6 +15,18 @@ import { usePagedList, useRecord } from "../useServerData";
 export const useApplicationTypes = () =>
   useRecord(applicationTypesQuery(useConnection()));
 
+// typeOf(form) is the type on offer, or else the one kept with what was typed.
+export function useFormTypes() {
+  const { drafts } = useConnection();
+  const types = useApplicationTypes();
+  const offered = ({ typeId }) => types.data?.find(({ id }) => id === typeId);
+  return {
+    ...types,
+    typeOf: (form) => offered(form) ?? drafts.get(formDraftName(form))?.type,
+    isWithdrawn: (form) => Boolean(types.data) && !offered(form),
+  };
+}
+
 export const useApplicationList = (filter) =>
   usePagedList(applicationListQuery(useConnection(), filter));
 
@@ -30,15 +42,13 @@ export function useApplication(id) {
     : { ...record, data: newerOf(record.data, listed) };
 }
 
-// Forms with words or files that the server does not have yet, each as {id, typeId, keptType}; a new one has no id.
+// Forms with words or files that the server does not have yet, each as {id, typeId}; a new one has no id.
 export function useUnsavedForms() {
   const { drafts } = useConnection();
   const read = useCallback(
     () =>
       JSON.stringify(
-        drafts
-          .list(FORM_DRAFTS)
-          .map(([, { id, typeId, type }]) => ({ id, typeId, keptType: type })),
+        drafts.list(FORM_DRAFTS).map(([, { id, typeId }]) => ({ id, typeId })),
       ),
     [drafts],
   );
@@ -47,7 +57,7 @@ export function useUnsavedForms() {
   return useMemo(() => {
     const withFiles = trays.map((tray) => ({ typeId: tray.split(":")[0] }));
     const byName = new Map(
-      [...withFiles, ...JSON.parse(forms)].map((form) => [
+      [...JSON.parse(forms), ...withFiles].map((form) => [
         formDraftName(form),
         form,
       ]),

@@ -13,7 +13,7 @@ function useComment(application) {
   const me = useMe();
   const { drafts } = useConnection();
   const name = `application-comment:${application.id}`;
-  const keep = useDraftKeeper(name);
+  const { keep } = useDraftKeeper(name);
   const kept = useSyncExternalStore(drafts.subscribe, () => drafts.get(name));
   const isSent = Boolean(kept) && isRecorded(me, application, kept);
   useEffect(() => {

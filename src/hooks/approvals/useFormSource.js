@@ -1,15 +1,14 @@
 import { useState } from "react";
 import { GONE } from "../../helpers/errors";
-import { formDraftName, keptTypeOf } from "../../libs/approvals/form";
+import { formDraftName } from "../../libs/approvals/form";
 import { useConnection } from "../useConnection";
-import { useApplication, useApplicationTypes } from "./useApplications";
+import { useApplication, useFormTypes } from "./useApplications";
 
 // The type and draft that a form starts from, shaped like useRecord's result.
 // The draft follows the server until `hold()`, so a stale copy is replaced but typing never is.
 export function useFormSource({ id, typeId }) {
-  const connection = useConnection();
-  const { drafts } = connection;
-  const types = useApplicationTypes();
+  const { drafts } = useConnection();
+  const types = useFormTypes();
   const saved = useApplication(id);
   const [held, setHeld] = useState(() =>
     !id || drafts.get(formDraftName({ id }))
@@ -17,13 +16,12 @@ export function useFormSource({ id, typeId }) {
       : null,
   );
   const draft = held ?? (saved.data?.status === "draft" ? saved.data : null);
-  const offered = types.data?.find((each) => each.id === typeId);
-  const type = offered ?? keptTypeOf(connection, { id, typeId });
+  const type = types.typeOf({ id, typeId });
   const isGone = (types.data && !type) || (saved.data && !draft);
   return {
     data:
       type && draft
-        ? { type, draft, isWithdrawn: Boolean(types.data) && !offered }
+        ? { type, draft, isWithdrawn: types.isWithdrawn({ typeId }) }
         : undefined,
     error: isGone ? GONE : (types.error ?? saved.error),
     refresh: () => [types.refresh(), id && saved.refresh()],

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef, useState, useSyncExternalStore } from "react";
+import { useCallback, useState, useSyncExternalStore } from "react";
 import { useT } from "../../assets/locales";
 import {
   conversationOf,
@@ -18,30 +18,26 @@ import { useAsk, useToast } from "../useFeedback";
 export function useComposer(roomId) {
   const { outbox, drafts } = useConnection();
   const toast = useToast();
-  const keep = useDraftKeeper(DRAFT_PREFIX + roomId);
+  const { keep, isOwn } = useDraftKeeper(DRAFT_PREFIX + roomId);
   const attachments = useAttachments(TRAY_PREFIX + roomId, {
     purpose: "chat",
     onUploaded: ({ id }) =>
       outbox.add(MESSAGE, { roomId, body: "", attachmentFileId: id }),
   });
-  // A link can open the room a second time, and what is written up there makes a new edition of this composer.
+  // What was written in the same room, opened again above this one, makes a new edition of this composer.
   const [edition, setEdition] = useState(0);
-  const ownDraft = useRef(drafts.get(DRAFT_PREFIX + roomId));
   useFocusEffect(
     useCallback(() => {
-      const draft = drafts.get(DRAFT_PREFIX + roomId);
-      if (draft !== ownDraft.current) setEdition((count) => count + 1);
-      ownDraft.current = draft;
-    }, [drafts, roomId]),
+      if (isOwn()) return;
+      keep(drafts.get(DRAFT_PREFIX + roomId));
+      setEdition((count) => count + 1);
+    }, [drafts, roomId, keep, isOwn]),
   );
   return {
     attachments,
     edition,
     readDraft: () => drafts.get(DRAFT_PREFIX + roomId) ?? "",
-    keepDraft(text) {
-      ownDraft.current = text.trim() ? text : undefined;
-      return keep(ownDraft.current);
-    },
+    keepDraft: (text) => keep(text.trim() ? text : undefined),
     // Resolves to whether the message is safely in the outbox.
     send: (body) =>
       outbox.add(MESSAGE, { roomId, body }).then(

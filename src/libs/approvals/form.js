@@ -12,9 +12,6 @@ export const FORM_DRAFTS = "application-form:";
 export const formDraftName = ({ id, typeId }) =>
   FORM_DRAFTS + (id ?? `new:${typeId}`);
 
-export const keptTypeOf = ({ drafts }, form) =>
-  drafts.get(formDraftName(form))?.type;
-
 export function discardForm({ drafts, parts }, form) {
   parts.files.uploads.cancelAll(formDraftName(form));
   return drafts.remove(formDraftName(form));

@@ -13,7 +13,7 @@ import { Segments } from "../../components/Segments";
 import { SearchField } from "../../components/TextField";
 import {
   useApplicationList,
-  useApplicationTypes,
+  useFormTypes,
   useUnsavedForms,
 } from "../../hooks/approvals/useApplications";
 import { useDashboard } from "../../hooks/home/useDashboard";
@@ -38,12 +38,9 @@ const FILTERS = {
 };
 
 function UnsavedForms({ findPerson, navigation }) {
-  const types = useApplicationTypes().data ?? [];
+  const { typeOf } = useFormTypes();
   const rows = useUnsavedForms()
-    .map(({ keptType, ...form }) => ({
-      form,
-      type: types.find(({ id }) => id === form.typeId) ?? keptType,
-    }))
+    .map((form) => ({ form, type: typeOf(form) }))
     .filter(({ type }) => type);
   if (rows.length === 0) return null;
   return (
